@@ -1,0 +1,120 @@
+import { distance } from "fastest-levenshtein";
+import { SPELLINGS } from "./brands.js";
+import { isCommon, LEGAL_FORMS, TRADE_WORDS } from "./vocabulary.js";
+import { keyOf, wordsOf } from "./words.js";
+
+const BY_KEY = new Map(SPELLINGS.map((spelling) => [spelling.key, spelling]));
+const LONGEST = Math.max(...SPELLINGS.map(({ key }) => key.length));
+const LOOSE = SPELLINGS.filter(({ key }) => key.length >= 5);
+
+/** From this length a name is believed even inside a run of letters. */
+const DISTINCT_LENGTH = 7;
+const MOST_WORDS = 3;
+
+const COMPANY_TAIL = new RegExp(
+	`^(?:${[...LEGAL_FORMS.filter((form) => form.length > 2), "COLTD", ...TRADE_WORDS].join("|")})`,
+);
+const SHORT_FORMS = new Set(LEGAL_FORMS);
+const MAKER_LEAD =
+	/(?:(?:MANUFACTURED|MADE|MFD|MFG|BUILT)BY|FABRI(?:QUEPAR|CADOPOR|CANTE?)|HERSTELLER|MANUFACTURER|BRAND|MARCA|MARQUE)$/;
+const OWNER_LEAD =
+	/(?:DIVISION|DIV|SUBSIDIARY|MEMBER|PART|TRADEMARKS?|BRAND|COMPANY)OF(?:THE)?$|LICEN[SC]E(?:DBY|FROM)$|^AN?$/;
+const PART_WORDS = /COMPRESSOR|VALVE|CONTROL|THERMOSTAT|BURNER|ENGINE|REPLACE|POWEREDBY|EQUIPPED|COMPATIBLE|WORKSWITH/;
+
+/** How the words around a name use it. */
+function roleOf(before, after, nextWord) {
+	if (OWNER_LEAD.test(before)) return "owner";
+	if (before.endsWith("WWW") || /^COM(?![A-Z])/.test(after)) return "web";
+	if (before.endsWith("NEW")) return "place";
+	if (MAKER_LEAD.test(before) || COMPANY_TAIL.test(after) || SHORT_FORMS.has(nextWord)) return "company";
+	if (!before && /^(?:R|TM)?$/.test(after)) return "logo";
+	if (PART_WORDS.test(before) || PART_WORDS.test(after)) return "part";
+	return before ? "mention" : "heading";
+}
+
+/** A line's letters in one run, so that dropped spaces don't matter, with the offsets at which its words meet. */
+function joinWords(words) {
+	const edges = [0];
+	for (const word of words) edges.push(edges.at(-1) + word.length);
+	return { run: words.join(""), edges };
+}
+
+function describe({ run, edges }, start, end, spelling, edits) {
+	const nextWord = edges.includes(end) ? run.slice(end, edges[edges.indexOf(end) + 1]) : "";
+	return { spelling, edits, role: roleOf(run.slice(0, start), run.slice(end), nextWord) };
+}
+
+/** The longest listed name that starts at `start` and is not merely a piece of some other word. */
+function exactAt(line, start) {
+	const { run, edges } = line;
+	const opens = edges.includes(start) || /(?:WWW|[DE]BY|GBY)$/.test(run.slice(Math.max(0, start - 3), start));
+	for (let end = Math.min(run.length, start + LONGEST); end >= start + (opens ? 2 : DISTINCT_LENGTH); end -= 1) {
+		const spelling = BY_KEY.get(run.slice(start, end));
+		if (!spelling) continue;
+		const rest = run.slice(
+			end,
+			edges.find((edge) => edge >= end),
+		);
+		const distinct = !spelling.ordinary && end - start >= DISTINCT_LENGTH;
+		const closes =
+			!rest || COMPANY_TAIL.test(rest) || (!spelling.ordinary && end - start > 4 && (rest === "R" || isCommon(rest)));
+		const splitByChance =
+			!distinct &&
+			edges.some((edge) => edge > start && edge < end) &&
+			end - start < run.length &&
+			!/\W/.test(spelling.brand.name);
+		if ((distinct || (opens && closes)) && !splitByChance) return { end, spelling };
+	}
+	return null;
+}
+
+function exactMatches(line) {
+	const matches = [];
+	for (let start = 0; start < line.run.length; start += 1) {
+		const found = exactAt(line, start);
+		if (!found) continue;
+		matches.push(describe(line, start, found.end, found.spelling, 0));
+		start = found.end - 1;
+	}
+	return matches;
+}
+
+/** The one listed name within reach of a misread key: one edit, or two on a long name. */
+export function nearestSpelling(key) {
+	if (BY_KEY.has(key)) return { spelling: BY_KEY.get(key), edits: 0 };
+	if (key.length < 4 || /\d.*\d/.test(key) || isCommon(key)) return null;
+	let best = null;
+	for (const spelling of LOOSE) {
+		const allowed = spelling.key.length >= 8 && !spelling.ordinary ? 2 : 1;
+		if (Math.abs(spelling.key.length - key.length) > allowed) continue;
+		const edits = distance(spelling.key, key);
+		if (edits <= allowed && (!best || edits < best.edits)) best = { spelling, edits };
+	}
+	return best;
+}
+
+/** A misread name counts only at the start of a line, where logos and company names stand. */
+function looseMatches(line) {
+	const matches = line.edges.slice(1, MOST_WORDS + 1).flatMap((end) => {
+		const near = nearestSpelling(line.run.slice(0, end));
+		return near?.edits ? [describe(line, 0, end, near.spelling, near.edits)] : [];
+	});
+	return matches.sort((a, b) => a.edits - b.edits).slice(0, 1);
+}
+
+/**
+ * The listed brands in one line of text, as `{ spelling, edits, role }`. The role is `logo` (alone on its line),
+ * `company`, `web`, `heading` (opens the line), `mention`, `owner`, `part` or `place`.
+ */
+export function listedIn(text) {
+	const line = joinWords(wordsOf(text));
+	const exact = exactMatches(line).filter(
+		({ spelling }) => spelling.key.length > 4 || isSpelledOut(text, spelling.key),
+	);
+	return exact.some(({ spelling }) => !spelling.ordinary) || exact[0]?.role === "logo"
+		? exact
+		: [...exact, ...looseMatches(line)];
+}
+
+/** Short names must be read in letters: "5MA" is a current, not SMA. */
+const isSpelledOut = (text, key) => keyOf(text.replace(/\d/g, "X")).includes(key);

@@ -1,0 +1,67 @@
+import { middleOf } from "./cells.js";
+import { standsAlone } from "./rows.js";
+import { valueOf } from "./values.js";
+
+/** How far, in text heights between middles, a figure may be under its header or over its unit. */
+const REACH_DOWN = 4;
+const REACH_UP = 2.2;
+/** A header is a few words, not a sentence. */
+const MOST_OTHER_LETTERS = 32;
+
+/** The stretch that a header covers: its whole cell, unless it shares that with other headers. */
+function extentOf(term) {
+	const { cell } = term;
+	const alone = cell.tokens.every(({ key }) => key === term.key);
+	return alone ? { left: cell.x, right: cell.x + cell.width } : term;
+}
+
+function isHeader(term) {
+	if (!term.key || term.taken || term.cell.sideways || !standsAlone(term)) return false;
+	const termLetters = term.cell.tokens.reduce((sum, { word }) => sum + (word?.length ?? 0), 0);
+	return term.cell.text.length - termLetters <= MOST_OTHER_LETTERS;
+}
+
+/** The figure that is next to a header in its column, `direction` being 1 for down and -1 for up. */
+function nextInColumn(term, figures, direction) {
+	const { left, right } = extentOf(term);
+	const slack = term.cell.height * 0.6;
+	const links = figures.flatMap((figure) => {
+		const height = Math.max(term.cell.height, figure.cell.height);
+		const drop = (direction * (middleOf(figure.cell) - middleOf(term.cell))) / height;
+		if (drop < 0.5 || drop > (direction > 0 ? REACH_DOWN : REACH_UP)) return [];
+		if (figure.left > right + slack || figure.right < left - slack) return [];
+		const drift =
+			Math.min(Math.abs(figure.left - left), Math.abs(figure.left + figure.right - left - right) / 2) / height;
+		return [{ term, figure, drop, drift }];
+	});
+	const nearest = Math.min(...links.map(({ drop }) => drop));
+	return links
+		.filter(
+			({ drop, figure }) => drop < nearest + 0.5 && !figure.term && !figure.inCode && valueOf(figure.printed, term),
+		)
+		.sort((a, b) => a.drift - b.drift)[0];
+}
+
+const meanDrop = (links) => links.reduce((sum, { drop }) => sum + drop, 0) / links.length;
+
+/** A row of headers points one way: to the side where more figures fit, or else the nearer, with a lean to below. */
+function linksOf(headers, figures) {
+	const [below, above] = [1, -1].map((direction) =>
+		headers
+			.filter((term) => direction > 0 || term.isUnit)
+			.flatMap((term) => nextInColumn(term, figures, direction) ?? []),
+	);
+	if (below.length !== above.length) return below.length > above.length ? below : above;
+	return meanDrop(above) < meanDrop(below) * 0.9 ? above : below;
+}
+
+/** Gives figures that their row left unexplained the `term` that heads their column, or the unit under them. */
+export function pairDownColumns(rows) {
+	const figures = rows.flat().flatMap((cell) => (cell.sideways ? [] : cell.tokens.filter(({ printed }) => printed)));
+	for (const row of rows) {
+		const headers = row.flatMap((cell) => cell.tokens).filter(isHeader);
+		for (const { term, figure } of linksOf(headers, figures).sort((a, b) => a.drift - b.drift)) {
+			if (!figure.term) Object.assign(figure, { term, header: term });
+		}
+	}
+}

@@ -1,0 +1,79 @@
+import { valueOf } from "./values.js";
+
+/** How far apart, in text heights, a figure may be from the unit after it and from the caption before it. */
+const UNIT_REACH = 1.5;
+const CAPTION_REACH = 22;
+/** How many other letters may come between a caption and its figure, as in "VOLTS AC 60". */
+const MOST_LETTERS_BETWEEN = 14;
+
+const isFigure = (token) => Boolean(token?.printed);
+const isTerm = (token) => Boolean(token?.key);
+const gapOf = (first, second) => (second.left - first.right) / first.cell.height;
+
+function textBetween(first, second) {
+	if (first.cell === second.cell) return first.cell.text.slice(first.end, second.start);
+	return `${first.cell.text.slice(first.end)} ${second.cell.text.slice(0, second.start)}`;
+}
+
+const takesAnything = ({ key }) => key === "other" || key === "identifier";
+const fits = (figure, term) => takesAnything(term) || valueOf(figure.printed, term) !== null;
+
+function canCaption(term, figure) {
+	if (!isTerm(term) || !isFigure(figure) || term.taken || gapOf(term, figure) > CAPTION_REACH) return false;
+	const letters = textBetween(term, figure).replace(/[^A-Z]/g, "").length;
+	if (term.word.length === 1) return letters === 0 && standsAlone(term) && fits(figure, term);
+	return letters <= (takesAnything(term) ? 0 : MOST_LETTERS_BETWEEN) && fits(figure, term);
+}
+
+/** A single letter is a caption only in brackets or away from other words: "(A)", "V 230", but not "CLASS A 40". */
+export const standsAlone = ({ cell, start, word }) =>
+	word.length > 1 || /(?:^|[([/\d~] ?|\b(?:V|HZ|KW|HP|RPM|MIN-1) )$/.test(cell.text.slice(0, start));
+
+function canFollow(figure, term, caption) {
+	if (!isTerm(term) || !term.isUnit || !/^[ \-([]{0,4}$/.test(textBetween(figure, term))) return false;
+	return (
+		figure.cell === term.cell ||
+		gapOf(figure, term) < UNIT_REACH ||
+		caption?.key === term.key ||
+		term.cell.text.trim() === term.word
+	);
+}
+
+/** Whether units and figures alternate from `index` to the end as "HZ 60 PH 1" does, so that each unit is a caption. */
+function leadsFigures(tokens, index) {
+	if (!canCaption(tokens[index], tokens[index + 1])) return false;
+	const [figure, next] = [tokens[index + 1], tokens[index + 2]];
+	return !canFollow(figure, next) || !fits(figure, next) || leadsFigures(tokens, index + 2);
+}
+
+/** Chooses between the caption before the figure at `index` and the unit after it. */
+function termFor(tokens, index) {
+	const [previous, figure, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+	const caption = canCaption(previous, figure) ? previous : null;
+	const unit = canFollow(figure, next, caption) ? next : null;
+	if (!unit) return { caption };
+	const touching = figure.cell === unit.cell && figure.end === unit.start;
+	const isColon = /^\.? ?[:=]/.test(unit.cell.text.slice(unit.end)) && unit.word.length > 1;
+	if (!caption) {
+		if (!fits(figure, unit)) return touching && !leadsFigures(tokens, index + 1) ? { unit } : {};
+		return isColon || (!touching && unit.cell !== figure.cell && leadsFigures(tokens, index + 1)) ? {} : { unit };
+	}
+	if (caption.key === unit.key)
+		return !touching && caption.isUnit && leadsFigures(tokens, index + 1) ? { caption } : { caption, unit };
+	if (caption.key === "identifier" && unit.word.length === 1) return { caption };
+	const unitWins = fits(figure, unit) && !isColon && !leadsFigures(tokens, index + 1) && (touching || !caption.isUnit);
+	return unitWins ? { unit } : { caption };
+}
+
+/** Gives each figure of a row the `term` beside it that says what it is, and marks those terms as taken. */
+export function pairAlongRow(row) {
+	const tokens = row.flatMap((cell) => cell.tokens);
+	tokens.forEach((figure, index) => {
+		if (!isFigure(figure) || figure.inCode) return;
+		const { caption, unit } = termFor(tokens, index);
+		for (const term of [caption, unit]) if (term) term.taken = true;
+		figure.term = unit ?? caption;
+		figure.unitAfter = unit;
+		figure.caption = caption;
+	});
+}

@@ -1,0 +1,33 @@
+import { valueOf } from "./values.js";
+
+const VOLTS = String.raw`(?<voltage>\d{3}(?:[/-]\d{3}){0,3})V?`;
+const PHASE = String.raw`(?<phase>[13])(?:PH|N?~|N|Ø)?`;
+const HERTZ = String.raw`(?<frequency>50[/-]60|60/50|[56]0)`;
+
+/** Voltage, phase and frequency run together, in each order that plates use: 208-230/1/60, 115-60-1, 3/400/50. */
+const RUNS = [
+	[VOLTS, PHASE, HERTZ],
+	[VOLTS, HERTZ, PHASE],
+	[PHASE, VOLTS, HERTZ],
+	[PHASE, HERTZ, VOLTS],
+	[VOLTS, `${HERTZ}(?= ?HZ|$)`],
+].map((parts) => new RegExp(String.raw`(?<![\d.,/-])${parts.join(" ?[/~-] ?")}(?![\d.,]\d|\d)`));
+
+const PHASE_MARKS = [
+	["1", /SINGLE[ -]?PH|MONO(?:F|PH)AS|EINPHAS|(?<![\dA-Z.,])1 ?(?:N ?)?(?:~(?!\d(?!\d\d))|X ?[12]\d\d(?!\d| ?MM))/],
+	[
+		"3",
+		/THREE[ -]?PH|TRI(?:F|PH)AS|DREIPHAS|DREHSTROM|(?<![\dA-Z.,])3 ?(?:N ?)?(?:~(?!\d(?!\d\d))|X ?[2-6]\d\d(?!\d| ?MM)|-? ?MOT\b|N? ?AC ?\d{3})/,
+	],
+];
+
+/** What a cleaned line says of the supply in notations that need no caption, as `{ key, value }`. */
+export function supplyIn(text) {
+	const run = RUNS.map((pattern) => text.match(pattern)?.groups).find(
+		(groups) => groups && valueOf(groups.voltage, { key: "voltage" }),
+	);
+	return [
+		...Object.entries(run ?? {}).map(([key, value]) => ({ key, value })),
+		...PHASE_MARKS.filter(([, mark]) => mark.test(text)).map(([value]) => ({ key: "phase", value })),
+	];
+}
