@@ -1,0 +1,75 @@
+import { placesFor } from "./layout.js";
+import { shapeScore, valueIn } from "./shape.js";
+import { hasDigit } from "./text.js";
+
+const PLACE_WEIGHTS = { inline: 1, beside: 0.97, under: 0.93, above: 0.62 };
+const CAPTIONS_UNDER_VALUES = { ...PLACE_WEIGHTS, under: 0.62, above: 0.9 };
+
+/** Some plates print each caption under its value. There, captions with figures only above them are the most. */
+function placeWeights(placesOfCaptions) {
+	let lean = 0;
+	for (const places of placesOfCaptions) {
+		const has = (...names) =>
+			places.some(
+				({ piece, place, fit }) => names.includes(place) && fit > 0.8 && hasDigit(piece.text) && !piece.previous?.role,
+			);
+		const isInline = places.some(({ piece, place }) => place === "inline" && hasDigit(piece.text));
+		if (!isInline && !has("beside")) lean += has("above") - has("under");
+	}
+	return lean > 0 ? CAPTIONS_UNDER_VALUES : PLACE_WEIGHTS;
+}
+
+function linkOf(caption, { piece, place, fit }, weights) {
+	const position = fit * weights[place];
+	if (caption.role === "other") return { caption, piece, place, score: position * (hasDigit(piece.text) ? 0.97 : 0.8) };
+	const value = valueIn(piece, caption.role);
+	return { caption, piece, place, value, score: position * shapeScore(value.text, caption.role) };
+}
+
+/**
+ * Pairs captions with values, best pair first. A piece that another caption has taken is worth little to the rest,
+ * which is how a part number stays out of the model; and so is a second piece to a caption that has its value.
+ */
+function settle(links) {
+	const owners = new Map();
+	const answered = new Map();
+	return links
+		.toSorted((a, b) => b.score - a.score)
+		.map((link) => {
+			const owner = owners.get(link.piece);
+			const isTaken = owner && owner.caption.role !== link.caption.role;
+			const answer = answered.get(link.caption);
+			const outdone = (rival) => Math.max(0.3, 0.8 - 3 * (rival.score - link.score));
+			if (!isTaken && !answer && link.score > 0.45) {
+				if (!owner) owners.set(link.piece, link);
+				answered.set(link.caption, link);
+			}
+			return { ...link, score: link.score * (isTaken ? outdone(owner) : 1) * (answer ? outdone(answer) : 1) };
+		});
+}
+
+/**
+ * The values that captions point to, as `candidates` (`{ field, value, score, caption }`),
+ * and the set of pieces that are `claimed` by any caption.
+ */
+export function findCaptioned(pieces) {
+	const captions = pieces.filter((piece) => piece.role);
+	const places = captions.map((caption) => placesFor(caption, pieces));
+	const weights = placeWeights(places);
+	const links = settle(
+		captions.flatMap((caption, index) => places[index].map((place) => linkOf(caption, place, weights))),
+	);
+	return {
+		candidates: links
+			.filter(({ value, score }) => value && score > 0)
+			.map(({ caption, value, score }) => ({ field: caption.role, value, caption, score: score * caption.strength })),
+		claimed: new Set(
+			links
+				.filter(
+					({ caption, place, score }) =>
+						score > 0.7 && (caption.role !== "other" || ["inline", "beside"].includes(place)),
+				)
+				.map(({ piece }) => piece),
+		),
+	};
+}

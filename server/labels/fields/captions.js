@@ -1,0 +1,164 @@
+import { readFileSync } from "node:fs";
+import { distance } from "fastest-levenshtein";
+import { countOf, foldLookalikes } from "./text.js";
+
+const { groups, numberWords, lookalikeWords } = JSON.parse(
+	readFileSync(new URL("./captions.json", import.meta.url), "utf8"),
+);
+
+/** A caption this long is not part of a value by chance, so it may be damaged or touch its neighbours. */
+const DISTINCTIVE = 5;
+const DAMAGED = 0.9;
+
+/** The characters of `text` that a caption is matched on, each with its place. "N°" is spelt "NO". */
+function lettersOf(text) {
+	const letters = [];
+	for (let index = 0; index < text.length; index++) {
+		const plain = text[index].replace(/[°º]/, "O").normalize("NFKD")[0].toUpperCase()[0];
+		if (/[\p{L}\d]/u.test(plain)) letters.push({ index, key: foldLookalikes(plain) });
+	}
+	return letters;
+}
+
+const keyOf = (letters) => letters.map(({ key }) => key).join("");
+const phraseKey = (phrase) => keyOf(lettersOf(phrase));
+
+const PHRASES = new Map();
+for (const ending of [...numberWords, ""]) {
+	for (const { role, strength, phrases } of groups) {
+		for (const phrase of phrases) PHRASES.set(phraseKey(phrase + ending), { role, strength, phrase, ending });
+	}
+}
+const LONGEST = Math.max(...[...PHRASES.keys()].map((key) => key.length));
+const LOOKALIKE_WORDS = new Set(lookalikeWords.map(phraseKey));
+const LOOSE_PHRASES = [...PHRASES].filter(
+	([key, { role, strength, ending }]) =>
+		role !== "other" && strength === 1 && key.length >= DISTINCTIVE && ["", "No", "Nr", "Number"].includes(ending),
+);
+
+const isWordCharacter = (character = "") => /[A-Za-zÀ-ÿ\d]/.test(character);
+
+/** Whether a word ends before `index`. OCR drops spaces, so "ModelKBN" counts too. */
+function breaksAt(text, index) {
+	const [before, after] = [text[index - 1], text[index]];
+	return !isWordCharacter(before) || !isWordCharacter(after) || (/[a-zà-ÿ]/.test(before) && /[A-Z\d]/.test(after));
+}
+
+/** Whether an exact match of a phrase at `start`..`end` is a caption, and not some letters of a value or word. */
+function standsAsCaption(text, start, end, entry, followsCaption) {
+	const printed = text.slice(start, end);
+	const [before, after] = [text[start - 1] ?? " ", text.slice(end)];
+	const size = lettersOf(printed).length;
+	const digits = countOf(printed, /\d/g) - countOf(entry.phrase, /\d/g);
+	if (digits > (size >= DISTINCTIVE || /^\.?\s?[:：]/.test(after) ? 1 : 0)) return false;
+	if (/^[a-z]{2}|^[a-z]\b/.test(after) && /[a-z]$/.test(printed)) return false;
+
+	const opens = followsCaption || /[^A-Za-z\d/-]/.test(before) || (before === "/" && size >= 3 && !/\d/.test(after[0]));
+	const punctuated = /^\.?\s?[:：#]/.test(after);
+	const isField = entry.role !== "other" && entry.strength === 1;
+	if (size >= DISTINCTIVE + (isField ? 0 : 1)) return opens || isField || !/[A-Za-z]/.test(before);
+	if (/^[SMP]\/N/i.test(printed)) return opens || punctuated || breaksAt(text, end) || /\d/.test(before);
+	if (!opens) return size >= 3 && /\d/.test(before) && (punctuated || (isField && after.startsWith(".")));
+	if (punctuated || /^($|[\s.,;(]|\/\s?[A-Za-z]{3})/.test(after)) return true;
+	// Touching its value: "TypUPS25", "SER4021", "VOLTS230".
+	if (size < 3 || after.startsWith("-")) return false;
+	return breaksAt(text, end) || size >= 4 || (isField && start === 0);
+}
+
+/**
+ * Of two captions that start together, the longer wins, unless it would take letters off the value:
+ * "MODEL E50" is not "MODÈLE 50", nor "MODEL NR98" "MODEL NR. 98".
+ */
+function takesFromValue(text, shorter, longer, followsCaption) {
+	const extra = text.slice(shorter.end, longer.end);
+	if (/^\s*[:#]/.test(extra)) return true;
+	if (breaksAt(text, longer.end) && text[longer.end] !== "-") return false;
+	if (/^[.\s]*(NO|NUMBER)$/i.test(extra)) return false;
+	if (extra.length > 3 || (shorter.end - shorter.start < DISTINCTIVE && !breaksAt(text, shorter.end))) return false;
+	return breaksAt(text, shorter.end) || !(followsCaption || extra === "O" || /È/.test(text));
+}
+
+function exactCaptionAt(text, letters, first, followsCaption) {
+	const start = letters[first].index;
+	let best = null;
+	let key = "";
+	for (const letter of letters.slice(first, first + LONGEST)) {
+		key += letter.key;
+		const entry = PHRASES.get(key);
+		const end = letter.index + 1;
+		if (!entry || !standsAsCaption(text, start, end, entry, followsCaption)) continue;
+		const match = { role: entry.role, strength: entry.strength, start, end };
+		if (!best || !takesFromValue(text, best, match, followsCaption)) best = match;
+	}
+	return best;
+}
+
+/** A model or serial caption with a letter or two misread, such as "SERNC" or "Seral Numbcr". */
+function damagedCaptionAt(text, letters, first) {
+	const start = letters[first].index;
+	if (!breaksAt(text, start)) return null;
+	let best = null;
+	let key = "";
+	for (const letter of letters.slice(first, first + LONGEST)) {
+		key += letter.key;
+		const end = letter.index + 1;
+		const printed = text.slice(start, end);
+		if (countOf(printed, /\d/g) > 1 || /[:：]/.test(printed)) break;
+		const endsWord = breaksAt(text, end) || /^\D\d/.test(text.slice(end - 1));
+		if (key.length < DISTINCTIVE - 1 || !endsWord || LOOKALIKE_WORDS.has(key)) continue;
+		for (const [phrase, { role }] of LOOSE_PHRASES) {
+			const allowed = phrase.length >= 9 ? 2 : 1;
+			if (Math.abs(phrase.length - key.length) > allowed || (key.length > phrase.length && key[0] !== phrase[0]))
+				continue;
+			const edits = distance(phrase, key);
+			const fit = phrase.length - 3 * edits;
+			if (edits <= allowed && fit > (best?.fit ?? 0)) best = { role, strength: DAMAGED, start, end, fit };
+		}
+	}
+	return best;
+}
+
+function captionAt(text, letters, first, followsCaption) {
+	const exact = exactCaptionAt(text, letters, first, followsCaption);
+	if (exact?.role === "other" && exact.end - exact.start >= DISTINCTIVE) return exact;
+	const damaged = damagedCaptionAt(text, letters, first);
+	if (!exact || !damaged) return exact ?? damaged;
+	// "SERIAL NC." is one damaged caption, but in "MODEL NX 200" the short word belongs to the value.
+	const extra = text.slice(exact.end, damaged.end);
+	const isCaptionEnding = /^[\s.-]*(N[C0Q]|[HM]O)$/i.test(extra) || /^[\s.-]*[A-Za-z]{4,}/.test(extra);
+	const continuesWord = /^[A-Za-z]+$/.test(extra) && !/[\d-]/.test(text[damaged.end] ?? "");
+	const isPunctuated = /^[^\d]+$/.test(extra) && /^(\.?[:：]|\.\s|\.$)/.test(text.slice(damaged.end));
+	return isCaptionEnding || continuesWord || isPunctuated ? damaged : exact;
+}
+
+/** "MODEL/MODÈLE" and "Type / Model" are one caption, as is "Order" with the "No." that follows it. */
+function joined(text, previous, next) {
+	const between = text.slice(previous.end, next.start);
+	if (!/^[\s./|()-]*$/.test(between)) return null;
+	const isBareNumber = /^N[or°º]$/i.test(text.slice(next.start, next.end));
+	if (isBareNumber) return { ...previous, end: next.end };
+	if (previous.role !== next.role || (previous.role === "other" && !between.includes("/"))) return null;
+	if (previous.strength !== next.strength && /^\s+$/.test(between) && Math.min(previous.strength, next.strength) < 0.85)
+		return null;
+	return { ...previous, strength: Math.max(previous.strength, next.strength), end: next.end };
+}
+
+/**
+ * The captions in one line of text, left to right: `[{ role, strength, start, end }]`.
+ * `role` is "model", "serial" or "other" (a caption of something else, whose value is a decoy).
+ */
+export function findCaptions(text) {
+	const letters = lettersOf(text);
+	const captions = [];
+	for (let first = 0; first < letters.length; first++) {
+		const previous = captions.at(-1);
+		if (previous && letters[first].index < previous.end) continue;
+		const followsCaption = Boolean(previous) && /^\.?\s?\/\s?$/.test(text.slice(previous.end, letters[first].index));
+		const caption = captionAt(text, letters, first, followsCaption);
+		if (!caption) continue;
+		const whole = previous && joined(text, previous, caption);
+		if (whole) captions[captions.length - 1] = whole;
+		else captions.push(caption);
+	}
+	return captions;
+}

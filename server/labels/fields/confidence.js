@@ -1,0 +1,48 @@
+/** A field at this confidence or more is sure; the form asks the user to check any other. */
+export const SURE = 0.8;
+
+/** The value at `x` of the line through `points`, level beyond its ends. */
+function along(points, x) {
+	const next = points.findIndex(([at]) => at >= x);
+	if (next === 0) return points[0][1];
+	if (next < 0) return points.at(-1)[1];
+	const [[x0, y0], [x1, y1]] = [points[next - 1], points[next]];
+	return y0 + ((y1 - y0) * (x - x0)) / (x1 - x0);
+}
+
+// Each curve turns one measure into the share of fields that it leaves right. docs/label-reader.md has the check.
+const BY_SCORE = [
+	[0.34, 0.4],
+	[0.55, 0.7],
+	[0.7, 0.88],
+	[0.9, 0.99],
+];
+const BY_MARGIN = [
+	[0, 0.6],
+	[0.1, 0.85],
+	[0.18, 1],
+];
+const BY_AGREEMENT = [
+	[0.34, 0.3],
+	[0.75, 0.72],
+	[1, 1],
+];
+const BY_WEAKEST_CHARACTER = [
+	[0.4, 0.55],
+	[0.75, 0.8],
+	[0.9, 0.95],
+	[0.98, 0.99],
+];
+const WITH_LOOKALIKE = 0.6;
+
+/** The chance that a field is right: that the right text was chosen, and that it was then read right. */
+export function fieldConfidence([chosen, runnerUp], reading) {
+	const choice = along(BY_SCORE, chosen.score) * along(BY_MARGIN, chosen.score - (runnerUp?.score ?? 0));
+	if (reading.byBarcode) return choice;
+	return (
+		choice *
+		along(BY_AGREEMENT, reading.agreement) *
+		along(BY_WEAKEST_CHARACTER, reading.weakestCharacter) *
+		(reading.hasLookalike ? WITH_LOOKALIKE : 1)
+	);
+}

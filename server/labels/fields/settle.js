@@ -1,0 +1,80 @@
+import { distance } from "fastest-levenshtein";
+import { barcodeFor } from "./barcodes.js";
+import { findPieces } from "./pieces.js";
+import { valueIn } from "./shape.js";
+import { squash } from "./text.js";
+
+const TWINS = { O: "0", 0: "O", I: "1", 1: "I", l: "1", S: "5", 5: "S" };
+
+const isSignificant = (character) => squash(character) !== "";
+
+/** A value as one reading of it: its text, and the recogniser's view of each character. */
+const readingOf = ({ text, line, start, end }) => ({ text, chars: line.chars.slice(start, end) });
+
+/** The value within a second read of its box, which may have caught the end of the caption too. */
+function valueInReread(reread, first, field) {
+	const line = { ...first.box, ...reread, height: first.box.height };
+	const apart = ({ text }) => distance(squash(text), squash(first.text));
+	const values = findPieces([line]).flatMap((piece) => (piece.role ? [] : valueIn(piece, field)));
+	const [closest] = values.sort((a, b) => apart(a) - apart(b));
+	return closest ? readingOf(closest) : { text: "", chars: [] };
+}
+
+const weakestIn = ({ text, chars }) =>
+	Math.min(1, ...chars.filter((_, index) => isSignificant(text[index])).map(({ confidence }) => confidence));
+
+/** The places of an O, I or l among figures, where the same print is more often a 0 or a 1. */
+export const suspectPlaces = (text) => [...text.matchAll(/(?<=\d)[OoIl]|[OoIl](?=\d)/g)].map(({ index }) => index);
+
+/** The reading with most weight behind it. One that has a figure where another has its look-alike letter counts more. */
+function vote(readings) {
+	const weightOf = (reading) => (0.5 + weakestIn(reading)) * 0.4 ** suspectPlaces(reading.text).length;
+	const support = (reading) =>
+		readings.filter(({ text }) => squash(text) === squash(reading.text)).reduce((sum, one) => sum + weightOf(one), 0);
+	const spaces = ({ text }) => text.split(" ").length;
+	// OCR drops spaces far more often than it adds them.
+	return readings.filter(({ text }) => text).sort((a, b) => support(b) - support(a) || spaces(b) - spaces(a))[0];
+}
+
+/** `printed` with its letters and figures replaced by a barcode's, keeping its spaces and punctuation. */
+function respell(printed, code) {
+	if (squash(printed) === code) return printed;
+	if (squash(printed).length !== code.length) return code;
+	const characters = [...code];
+	return [...printed].map((character) => (isSignificant(character) ? characters.shift() : character)).join("");
+}
+
+/** Other ways to spell a reading, by changing one doubtful character, most likely first. */
+function respellings({ text, chars }) {
+	const swap = (index, character) => text.slice(0, index) + character + text.slice(index + 1);
+	const suspects = suspectPlaces(text).map((index) => swap(index, TWINS[text[index]] ?? "0"));
+	const weak = chars
+		.map((char, index) => ({ ...char, index }))
+		.filter(({ confidence, index }) => confidence < 0.95 && isSignificant(text[index]))
+		.sort((a, b) => a.confidence - b.confidence)
+		.map(({ index, rival }) => [index, /^[A-Z\d]$/.test(rival) ? rival : TWINS[text[index]]])
+		.flatMap(([index, character]) => (character ? swap(index, character) : []));
+	return [...suspects, ...weak];
+}
+
+/**
+ * Settles how a chosen value is spelt, on evidence alone: a barcode if one holds it, or else further reads of its box.
+ * Gives the `text`, its other possible `spellings`, and the evidence that confidence rests on.
+ */
+export async function settleValue(page, { field, value }) {
+	const code = value.line ? barcodeFor(value.text, page.barcodes) : squash(value.text);
+	if (code) return { text: respell(value.text, code), spellings: [value.text], byBarcode: true };
+
+	const rereads = await page.reread(value.box);
+	const readings = [readingOf(value), ...rereads.map((reread) => valueInReread(reread, value, field))];
+	const best = vote(readings);
+	const agreeing = readings.filter(({ text }) => squash(text) === squash(best.text));
+	return {
+		text: best.text,
+		spellings: [...readings.map(({ text }) => text), ...respellings(best)],
+		byBarcode: false,
+		agreement: agreeing.length / readings.length,
+		weakestCharacter: agreeing.reduce((sum, reading) => sum + weakestIn(reading), 0) / agreeing.length,
+		hasLookalike: suspectPlaces(best.text).length > 0,
+	};
+}

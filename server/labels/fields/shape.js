@@ -1,0 +1,81 @@
+import { slice } from "./pieces.js";
+import { countOf, hasDigit, squash } from "./text.js";
+
+const UNIT =
+	"V(?:AC|DC|OLTS?)?|HZ|K?W(?:ATTS?)?|M?A(?:MPS?)?|HP|RPM|PSIG?|BAR|[KM]PA|BTU(?:/?HR?)?|KG|LBS?|OZ|GAL|PH|[CM]M|[UΜ]F|°[CF]";
+const RATING = new RegExp(`^(?:(?:AC|DC)?\\s?\\d{1,3}(?:[.,/~-]\\d{1,3})*\\s?(?:${UNIT})[\\s~/,.=-]*)+$`, "i");
+/** Ratings that no model number ends in, unlike "200-W" or "40A". */
+const PLAIN_RATING = /^(?:AC|DC)?(?:[1-6]\d\d(?:[/-]\d{3})*\s?V(?:AC|OLTS)?|[56]0(?:\/60)?\s?HZ|\d\s?PH)(?![A-Z]{2})/i;
+const DATE =
+	/^(?:\d{1,2}[./-]\d{1,2}[./-](?:19|20)?\d\d|(?:19|20)\d\d[./-]\d\d?(?:[./-]\d\d?)?|\d\d?[./-](?:19|20)\d\d)$/;
+
+/** Numbers on a plate that are never its model or serial. */
+const DECOYS = [
+	RATING,
+	DATE,
+	/^(?:ANSI?|CSA|CAN\/|UL|IEC|ISO|DIN|EN|BS|NSF|ASME|ASHRAE|AHRI|NFPA|NOM|VDE|CFR|ICES|NMB)[\s/-]*(?:STD|EN)?[\s.]*[A-Z]?\d/i,
+	/Z21\.|C22\.2|21CFR/i,
+	/^IP\s?[X\d]\d$/i,
+	/^R-?\d{2,4}[A-Z]{0,2}$/i,
+	/^(?:[\dA-F]{2}[:-]){5}[\dA-F]{2}$/i,
+	/^(?:\d{1,3}\.){3}\d{1,3}$/,
+	/^(?:1[\s.-])?\(?\d{3}\)?[\s.-]\d{3}[.-]\d{4}$/,
+	/www\.|https?:|\.com\b|@/i,
+	/\d\s?[x×]\s?\d+\s?[x×]\s?\d/i,
+];
+
+/** Numbers that pass for a model or serial only when a caption says so: file numbers, postcodes, mere ratings. */
+const LIKELY_DECOYS = [
+	/^(?:E|SA|MH|LR|MP)\s?\d{4,6}$/,
+	/\b[A-Z]{2}[,.\s]*\d{5}(?:-\d{4})?$(?<=[a-zA-Z][,.\s]+[A-Z]{2}[,.\s]*\d{5}(?:-\d{4})?)/,
+	/^[A-Z]\d[A-Z]\s?\d[A-Z]\d$/,
+	/^[A-Z]{1,2}-\d{5}(?:\s?[A-Z][a-z]|$)/,
+	/\d\s?(?:HZ|VAC|VDC|BTU|PSI|RPM|KW\b|KWH|M3|°C)/i,
+	/^[\d.,/-]+\s?V\W/i,
+];
+
+export const isDecoy = (text) => DECOYS.some((pattern) => pattern.test(text));
+export const isLikelyDecoy = (text) => isDecoy(text) || LIKELY_DECOYS.some((pattern) => pattern.test(text));
+
+/** Whether `word`, with `rest` of the line from it on, carries on a value that began with `taken`. */
+function continues(field, taken, word, rest) {
+	if (PLAIN_RATING.test(rest) || DATE.test(word) || /^\(|[:：]/.test(word) || taken.endsWith(",")) return false;
+	if (field === "serial") return hasDigit(word) ? !RATING.test(word) : word.length <= 2 || !hasDigit(taken);
+	const isWord = /^[A-Za-z]{5,}$/.test(word);
+	return !(isWord && hasDigit(taken) && squash(taken).length >= 5);
+}
+
+/** The part of a piece that is a value of `field`: its first words, up to a rating, a date or prose. */
+export function valueIn(piece, field) {
+	let end = 0;
+	for (const { 0: word, index } of piece.text.matchAll(/\S+/g)) {
+		if (end && !continues(field, piece.text.slice(0, end), word, piece.text.slice(index))) break;
+		end = index + word.length;
+	}
+	const { length } = piece.text.slice(0, end).replace(/[^\p{L}\d+)]+$/u, "");
+	return slice(piece.line, piece.start, piece.start + length);
+}
+
+function modelShape(text, size, digits) {
+	const words = countOf(text, /\S+/g);
+	if (size < 2 || size > 32 || words > 5) return 0;
+	if (digits === 0) return size >= 3 && words <= 3 ? 0.5 : 0.1;
+	if (size === 2) return digits === 1 ? 0.6 : 0.4;
+	if (digits === size) return size === 3 || size > 12 ? 0.7 : 0.85;
+	if (/[a-z]{4,}.*\s.*[a-z]{4,}/.test(text)) return 0.75;
+	return size === 3 ? 0.85 : 1;
+}
+
+function serialShape(text, size, digits) {
+	if (size < 4 || size > 32 || digits < 2) return 0;
+	if (/[a-z]{4,}/.test(text)) return 0.4;
+	if (size < 6) return digits >= size - 1 ? 0.7 : 0.45;
+	return digits / size >= 0.3 ? 1 : 0.75;
+}
+
+/** How much `text` looks like a value of `field`, from 0 to 1. */
+export function shapeScore(text, field) {
+	const shape = field === "model" ? modelShape : serialShape;
+	const score = shape(text, squash(text).length, countOf(text, /\d/g));
+	return isDecoy(text) ? score * 0.4 : score;
+}
