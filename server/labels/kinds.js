@@ -1,4 +1,4 @@
-import { fold } from "./makers/words.js";
+import { squash } from "./fields/text.js";
 
 /**
  * Words that name a kind of machine, matched without spaces. Whole machines come before the parts that their plates
@@ -40,7 +40,7 @@ const LARGER_MACHINE = /REFRIGERANT|R410A|R134A|BTU|MANIFOLD/;
 
 /** The kind of machine that a label's words name, as one of EQUIPMENT_KINDS, or null. */
 export function findKind(lines) {
-	const texts = lines.map(({ text }) => fold(text).replace(/[^A-Z0-9]/g, ""));
+	const texts = lines.map(({ text }) => squash(text));
 	const printed = (pattern) => texts.some((text) => pattern.test(text));
 	const firstOf = (kinds) => Object.keys(kinds).find((kind) => printed(kinds[kind])) ?? null;
 	return firstOf(MACHINES) ?? (printed(LARGER_MACHINE) ? null : firstOf(PARTS));

@@ -1,14 +1,14 @@
 import { distance } from "fastest-levenshtein";
 import { listedIn, nearestSpelling } from "./listed.js";
 import { namesIn } from "./unlisted.js";
-import { keyOf } from "./words.js";
+import { keyOf, withoutTown } from "./words.js";
 
 /** How often one sighting alone names the maker, by its role in the line. A logo's pair is for small and large type. */
 const WEIGHTS = {
-	distinct: { logo: [0.92, 0.98], company: 0.95, web: 0.92, heading: 0.9, mention: 0.85, owner: 0.6, part: 0.5 },
+	distinct: { logo: [0.92, 0.98], company: 0.95, web: 0.92, heading: 0.9, mention: 0.85, owner: 0.6, part: 0.45 },
 	ordinary: { logo: [0.6, 0.93], company: 0.92, web: 0.9, heading: 0, mention: 0, owner: 0.4 },
-	misread: { logo: [0.55, 0.85], company: 0.88, web: 0.8, heading: 0.35 },
-	unlisted: { logo: [0.1, 0.6], company: 0.65, web: 0.5 },
+	misread: { logo: [0.5, 0.88], company: 0.88, web: 0.8, heading: 0.35 },
+	unlisted: { logo: [0.1, 0.6], company: 0.65, web: 0.5, echo: 0.4 },
 };
 
 /** A line this many times the page's usual height is fully "large". */
@@ -32,9 +32,10 @@ function listedSighting({ spelling, edits, role }, size) {
 }
 
 function sightingsIn(line, size) {
-	const listed = listedIn(line.text).map((match) => listedSighting(match, size));
+	const text = withoutTown(line.text);
+	const listed = listedIn(text).map((match) => listedSighting(match, size));
 	if (listed.some(({ weight }) => weight >= LEAST_CONFIDENCE)) return listed;
-	const others = namesIn(line.text).map(({ name, role }) => {
+	const others = namesIn(text).map(({ name, role }) => {
 		const near = role === "logo" ? null : nearestSpelling(keyOf(name));
 		if (near) return listedSighting({ ...near, role }, size);
 		return { name, role, weight: weigh("unlisted", role, size) * line.confidence };
@@ -50,6 +51,17 @@ function agree(one, other) {
 		long.startsWith(short) ||
 		(short.length >= 5 && (long.includes(short) || distance(short, long.slice(0, short.length)) <= 1))
 	);
+}
+
+/** An unlisted logo whose word comes again in another line, as in a model's name or an address. */
+function echoesOf(sightings, lines) {
+	const isRepeated = ({ name, line }) =>
+		lines.some((other) => other !== line && keyOf(other.text).includes(keyOf(name)));
+	return sightings
+		.filter(
+			(one) => !one.brand && one.role === "logo" && keyOf(one.name).length >= 4 && one.weight > 0.2 && isRepeated(one),
+		)
+		.map((one) => ({ ...one, role: "echo", weight: Math.min(one.weight, WEIGHTS.unlisted.echo) }));
 }
 
 function groupByMaker(sightings) {
@@ -78,7 +90,7 @@ function toCandidate(group) {
 	// Different roles are independent evidence; the same role twice is not.
 	const strongest = new Map(group.toReversed().map(({ role, weight }) => [role, weight]));
 	let doubt = [...strongest.values()].reduce((product, weight) => product * (1 - weight), 1);
-	if (!brand && strongest.size > 1) doubt *= 0.55;
+	if (!brand && strongest.size - Number(strongest.has("echo")) > 1) doubt *= 0.55;
 	return { name, brand, belief: 1 - doubt, hasLogo: strongest.has("logo"), line: group[0].line };
 }
 
@@ -105,7 +117,7 @@ export function findMakers(lines) {
 		const size = line.sideways ? 0 : Math.min(1, Math.max(0, (line.height / usual - 1) / (LARGE_TYPE - 1)));
 		return sightingsIn(line, size).map((sighting) => ({ ...sighting, line }));
 	});
-	const candidates = groupByMaker(sightings.filter(({ weight }) => weight > 0))
+	const candidates = groupByMaker([...sightings, ...echoesOf(sightings, lines)].filter(({ weight }) => weight > 0))
 		.map(toCandidate)
 		.filter(({ belief }) => belief >= LEAST_CONFIDENCE);
 	return candidates

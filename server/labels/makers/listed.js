@@ -7,8 +7,9 @@ const BY_KEY = new Map(SPELLINGS.map((spelling) => [spelling.key, spelling]));
 const LONGEST = Math.max(...SPELLINGS.map(({ key }) => key.length));
 const LOOSE = SPELLINGS.filter(({ key }) => key.length >= 5);
 
-/** From this length a name is believed even inside a run of letters. */
-const DISTINCT_LENGTH = 7;
+/** From these lengths a name is believed at the start of a run of letters, and anywhere inside one. */
+const DISTINCT_OPENING = 7;
+const DISTINCT_INSIDE = 9;
 const MOST_WORDS = 3;
 
 const COMPANY_TAIL = new RegExp(
@@ -44,26 +45,25 @@ function describe({ run, edges }, start, end, spelling, edits) {
 	return { spelling, edits, role: roleOf(run.slice(0, start), run.slice(end), nextWord) };
 }
 
-/** The longest listed name that starts at `start` and is not merely a piece of some other word. */
+/** Whether the letters from `start` to `end` are a name by themselves, and not a piece of other words. */
+function standsAsName({ run, edges }, start, end, { ordinary, key, brand }) {
+	const opens = edges.includes(start) || /(?:WWW|[DEG]BY)$/.test(run.slice(0, start));
+	const rest = run.slice(
+		end,
+		edges.find((edge) => edge >= end),
+	);
+	if (!ordinary && key.length >= (opens ? DISTINCT_OPENING : DISTINCT_INSIDE)) return true;
+	const isWholeLine = key.length === run.length;
+	const joinsWords = edges.some((edge) => edge > start && edge < end) && !/\W/.test(brand.name);
+	if (!opens || (joinsWords && !isWholeLine)) return false;
+	return !rest || COMPANY_TAIL.test(rest) || (!ordinary && key.length > 4 && (rest === "R" || isCommon(rest)));
+}
+
+/** The longest listed name that starts at `start`. */
 function exactAt(line, start) {
-	const { run, edges } = line;
-	const opens = edges.includes(start) || /(?:WWW|[DE]BY|GBY)$/.test(run.slice(Math.max(0, start - 3), start));
-	for (let end = Math.min(run.length, start + LONGEST); end >= start + (opens ? 2 : DISTINCT_LENGTH); end -= 1) {
-		const spelling = BY_KEY.get(run.slice(start, end));
-		if (!spelling) continue;
-		const rest = run.slice(
-			end,
-			edges.find((edge) => edge >= end),
-		);
-		const distinct = !spelling.ordinary && end - start >= DISTINCT_LENGTH;
-		const closes =
-			!rest || COMPANY_TAIL.test(rest) || (!spelling.ordinary && end - start > 4 && (rest === "R" || isCommon(rest)));
-		const splitByChance =
-			!distinct &&
-			edges.some((edge) => edge > start && edge < end) &&
-			end - start < run.length &&
-			!/\W/.test(spelling.brand.name);
-		if ((distinct || (opens && closes)) && !splitByChance) return { end, spelling };
+	for (let end = Math.min(line.run.length, start + LONGEST); end > start + 1; end -= 1) {
+		const spelling = BY_KEY.get(line.run.slice(start, end));
+		if (spelling && standsAsName(line, start, end, spelling)) return { end, spelling };
 	}
 	return null;
 }
@@ -102,19 +102,16 @@ function looseMatches(line) {
 	return matches.sort((a, b) => a.edits - b.edits).slice(0, 1);
 }
 
+/** Short names must be read in letters: "5MA" is a current, not SMA. */
+const isSpelledOut = (text, { key }) => key.length > 4 || keyOf(text.replace(/\d/g, "X")).includes(key);
+
 /**
  * The listed brands in one line of text, as `{ spelling, edits, role }`. The role is `logo` (alone on its line),
  * `company`, `web`, `heading` (opens the line), `mention`, `owner`, `part` or `place`.
  */
 export function listedIn(text) {
 	const line = joinWords(wordsOf(text));
-	const exact = exactMatches(line).filter(
-		({ spelling }) => spelling.key.length > 4 || isSpelledOut(text, spelling.key),
-	);
-	return exact.some(({ spelling }) => !spelling.ordinary) || exact[0]?.role === "logo"
-		? exact
-		: [...exact, ...looseMatches(line)];
+	const exact = exactMatches(line).filter(({ spelling }) => isSpelledOut(text, spelling));
+	const isSettled = exact.some(({ spelling, role }) => !spelling.ordinary || role === "logo");
+	return isSettled ? exact : [...exact, ...looseMatches(line)];
 }
-
-/** Short names must be read in letters: "5MA" is a current, not SMA. */
-const isSpelledOut = (text, key) => keyOf(text.replace(/\d/g, "X")).includes(key);

@@ -3,10 +3,11 @@ import { keyOf, wordsOf } from "./words.js";
 
 const dotted = (form) => (form.length <= 3 ? [...form].join("\\.?") : form);
 const SPACED_FORM = `[\\s,]+(?:${LEGAL_FORMS.map(dotted).join("|")}|A/S)(?![\\p{L}\\d-])`;
-const TOUCHING_FORM = "(?:GMBH|CORPORATION|COMPANY|CO\\.?,? ?LTD|LTD|LLC|INC\\.|CORP\\.|S\\.P\\.A|S\\.R\\.L)";
+const TOUCHING_FORM =
+	"(?:GMBH|CORPORATION|COMPANY|CO\\.?,? ?LTD|LTD|LLC|INC\\.|INC$|CORP\\.|CORP$|S\\.P\\.A|S\\.R\\.L)(?![a-z]{1,4}\\b)";
 const COMPANY = new RegExp(`^(.{2,60}?)(?:${SPACED_FORM}|${TOUCHING_FORM})`, "iu");
 const MAKER_CAPTION =
-	/(?:(?:manufactured|made|mf[dg]\.?|built)\s*(?:by|for)|fabriqu[eé]\s*par|fabricado\s*por|(?:manufacturer|hersteller|fabricante?|brand|marca|marque)\s*:)[\s:]*(.+)/i;
+	/(?:^by\s|(?:manufactured|made|mf[dg]\.?|built)\s*(?:by|for)|fabriqu[eé]\s*par|fabricado\s*por|(?:manufacturer|hersteller|fabricante?|brand|marca|marque)\s*:)[\s:]*(.+)/i;
 const WEB_ADDRESS =
 	/(?:w{2,3}[.,]\s?|https?:\/\/|@)(?!www)([a-z][a-z\d-]{2,30})[.,]|\b([a-z][a-z\d-]{2,30})\.(?:com|net)\b/i;
 const MOST_NAME_WORDS = 5;
@@ -18,16 +19,19 @@ const isName = (name) =>
 	wordsOf(name).length <= MOST_NAME_WORDS &&
 	!wordsOf(name).every(isCommon);
 
+/** Sentences mention companies too: "call the gas company". A name has a capital in its last word. */
+const isProse = (name) => /\s\p{Ll}{3,}$/u.test(name) || /\b(?:the|your|this|call|contact)\b/i.test(name);
+
 function companyIn(text) {
 	const captioned = text.match(MAKER_CAPTION)?.[1];
 	const name = (captioned ?? text).match(COMPANY)?.[1] ?? captioned;
 	if (!name) return null;
 	const clauses = name
-		.split(/[,:;|·•]|\s-\s/)
+		.split(/[,:;|·•]|\s-\s|\.[a-z]{2,3}$/)
 		.map(tidy)
 		.filter(Boolean);
 	const clause = captioned ? clauses[0] : clauses.at(-1);
-	return clause && isName(clause) ? clause : null;
+	return clause && isName(clause) && !isProse(clause) ? clause : null;
 }
 
 function siteIn(text) {
@@ -38,7 +42,7 @@ function siteIn(text) {
 
 function logoIn(text) {
 	const name = text.replace(/[™®©]/g, "").trim();
-	if (!/^\p{Script=Latin}[\p{Script=Latin}&.' -]{1,24}$/u.test(name)) return null;
+	if (!/^\p{Script=Latin}[\p{Script=Latin}&.' -]{2,24}$/u.test(name)) return null;
 	const words = wordsOf(name);
 	return words.length <= 3 && !resemblesCommon(words[0]) && !isCommon(words.join("")) ? tidy(name) : null;
 }

@@ -9,13 +9,14 @@ export const LEGAL_FORMS = list(`
 /** Words that follow a brand in a company's name. */
 export const TRADE_WORDS = list(`
 	MANUFACTURING MFG INDUSTRIES INTERNATIONAL ELECTRONICS ELECTRIC APPLIANCES PRODUCTS TECHNOLOGIES TECHNOLOGY
-	COMMUNICATIONS SYSTEMS SOLUTIONS SALES GROUP HOLDINGS MOTORS PUMPS BOILERS HEATING AMERICA EUROPE USA CANADA`);
+	COMMUNICATIONS SYSTEMS SOLUTIONS SALES GROUP HOLDINGS MOTORS PUMPS BOILERS HEATING AMERICA EUROPE USA CANADA
+	AIRCONDITIONING WATERHEATER REFRIGERATION ELEVATOR LAUNDRY FOODSERVICE`);
 
 /** Bodies whose marks and addresses are on plates that they did not make. */
 const CERTIFIERS = list(`
 	UL CUL ULC CULUS CSA ETL INTERTEK UNDERWRITERS LABORATORIES AHRI ARI GAMA AGA CGA ANSI ASME ASHRAE NSF NEMA IEC ISO
 	TUV VDE DVGW KIWA WRAS NOM ANCE NYCE EAC UKCA ROHS WEEE FCC CCC DOE EPA FTC IAPMO SCAQMD EUROVENT ENERGYSTAR
-	ENERGYGUIDE ENERGUIDE AHRIDIRECTORY AHRINET WARNINGS DOLBY HDMI WIFI BLUETOOTH`);
+	ENERGYGUIDE ENERGUIDE AHRIDIRECTORY AHRINET WARNINGS CE FC RCM SAA KEMA DOLBY HDMI WIFI BLUETOOTH`);
 
 /** What plates print in large type besides the maker, in the four languages of the reader. */
 const PLATE_WORDS = list(`
@@ -35,6 +36,8 @@ const PLATE_WORDS = list(`
 	quality control passed pass professional classic plus pro ultra super smart eco digital performance platinum
 	reset open close start stop switch adapter switching router modem network wireless gateway module laser meter
 	fiber fibre optical ethernet port usb lan wan mac ssid password key version scan here home system alarm status
+	wiring warming warranty diagram vessel square generic minor classes tenant espresso simplex duplex construction
+	compliant certification conforms efficacy drain filter valve relief ground earth front rear top bottom side
 	china usa mexico canada germany italy france spain japan korea thailand taiwan turkey poland brazil vietnam india
 	american general national united states universal year years warranty property hotel asset tag inspected tel fax
 	de del la el le les en et y du des para pour por par con avec und fur mit der die das
@@ -47,7 +50,11 @@ const COMMON = new Set([...LEGAL_FORMS, ...TRADE_WORDS, ...CERTIFIERS, ...PLATE_
 const LONG_COMMON = [...COMMON].filter((word) => word.length >= 5);
 const CERTIFIER_KEYS = new Set(CERTIFIERS.map(keyOf));
 
-export const namesCertifier = (text) => wordsOf(text).some((word) => CERTIFIER_KEYS.has(word));
+/** A row of conformity marks, which OCR reads as one word. */
+const MARKS = /^(?:C?ULUS|C?RUS|CE(?:FC|EAC|UK|CCC|.?$))/;
+
+export const namesCertifier = (text) =>
+	MARKS.test(keyOf(text)) || wordsOf(text).some((word) => CERTIFIER_KEYS.has(word));
 
 /** Whether a key is a plate's ordinary word, or several of them with the spaces dropped. */
 export function isCommon(key) {

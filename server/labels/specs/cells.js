@@ -1,8 +1,10 @@
 import { cleanText } from "./clean.js";
 import { FIGURE } from "./figures.js";
+import { withoutRefrigerant } from "./refrigerant.js";
 import { termsIn } from "./terms.js";
 
-const MAY_TOUCH_BEFORE = /(?:^|[^A-Z]|[A-Z]{5}|(?<![A-Z\d])(?:[AD]C|[13]X)|V[AD]C|MAX|MIN|THAN)$/;
+const MAY_TOUCH_BEFORE =
+	/(?:^|[^A-Z]|[A-Z]{5}|(?<![A-Z\d])(?:[AD]C|[13]X)|V[AD]C|MAX|MIN|THAN|TEST|LOAD|UNIT|HIGH|LOW|CAP|FUSE|TANK|SIZE|HEAT|COOL)$/;
 const MAY_TOUCH_AFTER = /^(?:$|[^A-Z]|[A-Z]{5}|X ?\d{3}|MAX|MIN|[AD]C(?![A-Z]))/;
 
 /** Where a stretch of a line's text stands on the page. */
@@ -18,7 +20,12 @@ function isInCode({ start, end }, text, terms) {
 	const afterLetter =
 		before?.word.length === 1 && before.key !== "phase" && !/[\d~] ?$/.test(text.slice(0, before.start));
 	const opens = (before && !afterLetter) || MAY_TOUCH_BEFORE.test(text.slice(0, start));
-	return !opens || !(terms.some((term) => term.start === end) || MAY_TOUCH_AFTER.test(text.slice(end)));
+	const after = terms.find((term) => term.start === end);
+	// A one-letter unit may run into another rating (12V0.5A), but not into bare digits (35A11-82).
+	if (after?.word.length === 1 && /^\d[\d.,/-]*(?: |$)/.test(text.slice(after.end)) && after.key !== "voltage")
+		return true;
+	if (after && end - start > 7 && /^\d+$/.test(text.slice(start, end))) return true;
+	return !opens || !(after || MAY_TOUCH_AFTER.test(text.slice(end)));
 }
 
 function figuresIn(text, terms) {
@@ -35,8 +42,9 @@ function figuresIn(text, terms) {
 	const wordAt = (index) => text.slice(0, index).split(/[ :;]/).length;
 	const codes = new Set(figures.filter((figure) => isInCode(figure, text, terms)).map(({ start }) => wordAt(start)));
 	return figures.map((figure) => {
+		const unit = terms.find(({ start }) => start === figure.end)?.word ?? "";
 		const clearUnit =
-			terms.some(({ start, word }) => start === figure.end && word.length > 1) && !isInCode(figure, text, terms);
+			/^(?:BAR|PSI|BTU|RPM|VAC|VOLT|AMP|WATT)/.test(unit) || (unit.length > 1 && !isInCode(figure, text, terms));
 		return { ...figure, inCode: codes.has(wordAt(figure.start)) && !clearUnit };
 	});
 }
@@ -44,8 +52,9 @@ function figuresIn(text, terms) {
 /** A line with its cleaned `text`, and its figures and terms as `tokens` in reading order. */
 export function toCell(line) {
 	const text = cleanText(line.text);
-	const terms = termsIn(text);
-	const figures = figuresIn(text, terms);
+	const ratings = withoutRefrigerant(text);
+	const terms = termsIn(ratings);
+	const figures = figuresIn(ratings, terms);
 	const cell = { ...line, text, hasFigures: figures.length > 0 };
 	cell.tokens = [...terms, ...figures]
 		.sort((a, b) => a.start - b.start)

@@ -10,17 +10,23 @@ const blank = (text) => " ".repeat(text.length);
 const asDigits = (text) => text.replace(/O/g, "0").replace(/[IL]/g, "1").replace(/S/g, "5");
 
 const REPAIRS = [
+	// Dot leaders, and a decimal point read twice.
+	[/(?<=\d)\.\.\d(?!\d)/g, (text) => `${text.slice(1)} `],
+	[/\.{2,}|\.(?=\d+[.,]\d)(?<!\d\.)/g, blank],
 	// Digits read as letters in a figure: 23OV, 4O,OOO, I20V, IPH, SOHZ.
-	[/(?<=(?<![A-Z])\d[\d,.]*)O[O,]*(?=[^A-Z]|$|V|HZ|W|A\b|PSI|BTU|RPM|L\b)/g, asDigits],
+	[/(?<=(?<![A-Z])\d[\d,.]*)O[O,]*(?=[^A-Z]|$|V|H[Z2]|W|A\b|PSI|BTU|RPM|L\b)/g, asDigits],
+	[/(?<=R-?4)[IL1][O0](?=A)|(?<=R-?)[IL](?=34A)|(?<=R-?6)[O0]{2}(?=A)/g, asDigits],
 	[/(?<![A-Z\d])(?:I(?=[\d.,]\d+ ?(?:V|W|A|PSI|RPM)|\s?PH)|O(?=[.,]\d)|S[O0](?=(?:\/60)? ?HZ))/g, asDigits],
 	[/(?<=\bPH(?:ASE)?[ :.]{1,2})[IL](?![A-Z\d])/g, asDigits],
 	// Letters read as digits in a unit or caption: V0LTS, 60H2, PS1.
 	[/(?<=V)0(?=LT)|(?<=[A-Z]{2})0(?=[A-Z]{2})/g, () => "O"],
+	[/8(?=TU)/g, () => "B"],
 	[/(?<=[56]0 ?H)[27](?!\d)/g, () => "Z"],
 	[/(?<=(?<![A-Z])PS)[1L](?!\d)/g, () => "I"],
 	// A pair's first unit, and star or delta marks, so that 120V/240V and 230D/400Y are each one figure.
 	[/(?<=\d ?)(VAC|V|A|HZ|KW|W)(?=~? ?[/-] ?\d[\d.,]* ?\1(?:AC)?(?![A-Z]))~?/g, blank],
-	[/(?<=\d\d0 ?)V(?= ?[/-] ?\d\d0(?![\d.,]| ?[A-UW-Z]))/g, blank],
+	[/(?<=\d\d[05] ?)V ?[/-] ?[124]\d[08](?![\d.,/]| ?[A-Z])/g, (text) => `${text.slice(1)}V`],
+	[/(?<=\/ ?\d{3} ?)[DYΔ△](?![A-Z\d])/g, blank],
 	[/(?<=(?<![A-Z\d])\d{3} ?)[DYΔ△](?= ?(?:\/ ?\d{3}|V))/g, blank],
 ];
 

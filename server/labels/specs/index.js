@@ -27,8 +27,11 @@ function readingsOf(cell, row, cells) {
 }
 
 /** Of equally good readings the first wins, since plates put their main rating first. */
-function bestValue(readings) {
-	const ranked = readings.map((reading) => ({ ...reading, rank: rankOf(reading) })).filter(({ rank }) => rank >= 0);
+function bestValue(key, readings) {
+	const ranked = readings
+		.filter((reading) => reading.key === key)
+		.map((reading) => ({ ...reading, rank: rankOf(reading, readings) }))
+		.filter(({ rank }) => rank >= 0);
 	return ranked.sort((a, b) => b.rank - a.rank)[0]?.value;
 }
 
@@ -40,9 +43,6 @@ export function readSpecs(lines) {
 	pairDownColumns(rows);
 	const readings = rows.flatMap((row) => row.flatMap((cell) => readingsOf(cell, row, cells)));
 	const named = { refrigerant: refrigerantIn(cells.map(({ text }) => text)), manufactured: manufacturedIn(rows) };
-	const entries = SPEC_KEYS.map((key) => [
-		key,
-		named[key] ?? bestValue(readings.filter((reading) => reading.key === key)),
-	]);
+	const entries = SPEC_KEYS.map((key) => [key, named[key] ?? bestValue(key, readings)]);
 	return Object.fromEntries(entries.filter(([, value]) => value));
 }

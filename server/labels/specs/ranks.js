@@ -13,7 +13,7 @@ const CLUES = {
 	voltage: [
 		[INPUT, 2],
 		[RATED, 1],
-		[OUTPUT, DECOY],
+		[OUTPUT, -2.5],
 		[COMPONENT, -1],
 		[MINIMUM, DECOY],
 		[/MAX(?:IMUM)?VOLT|PERMISS|CAPACITOR|CONTROL|TOGROUND|USABLE|ISOLA|INSUL|COIL|BATTER/, -2.5],
@@ -22,12 +22,13 @@ const CLUES = {
 	phase: [[COMPONENT, -1]],
 	amps: [
 		[INPUT, 2],
-		[RATED, 2],
+		[/RATED|RATING|NOMINAL|NENN|TOTAL/, 2],
 		[/RLA/, 1.5],
-		[/FLA|FULLLOAD/, 0.5],
-		[COMPONENT, -1],
+		[/FULLLOAD/, 0.5],
+		[/COMPR/, -0.5],
+		[/FAN|BLOWER|VENTILA|OUTDOORMOTOR/, -1.5],
 		[OUTPUT, -1.5],
-		[/MCA|AMPACITY|MIN(?:IMUM)?(?:CIRC|CKT|SUPPLY)/, DECOY],
+		[/MCA|AMPACITY|MIN(?:IMUM)?(?:CIRC|CKT|SUPPLY)/, -1],
 		[/FUS(?:E|IBLE)|BREAKER|BKR|BRKR|HACR|MOC?P|OVERCURRENT|PROTECT|SICHERUNG|DISJONCT|BRANCH|OUTLET|RECEPT/, DECOY],
 		[/LRA|LOCKED|START|ARRANQUE|DEMARRAGE|ANLAUF|SFA|SERVICEFACTOR|NOLOAD|SHORTCIRC|SCCR/, DECOY],
 	],
@@ -68,8 +69,10 @@ const START = 2;
 const BY_UNIT = { kg: -3.5, lb: -3.5, ton: -1, GPM: -1, "m³/h": -0.5, L: -0.2, kPa: -0.5, MPa: -0.2, kVA: -0.5 };
 
 /** How strongly a reading `{ key, unit, value, context }` claims to be the plate's rated figure. */
-export function rankOf({ key, unit, value, context }) {
+export function rankOf({ key, unit, value, context }, others) {
 	const clues = CLUES[key].reduce((sum, [pattern, weight]) => sum + (pattern.test(context) ? weight : 0), 0);
 	const mains = key === "voltage" && numbersOf(value).every(isMains) ? 1 : 0;
-	return START + clues + mains + (BY_UNIT[unit] ?? 0);
+	// On a motor's plate, 90L is the frame size.
+	const frame = unit === "L" && others.some((other) => other.key === "rpm") ? -2 : 0;
+	return START + clues + mains + frame + (BY_UNIT[unit] ?? 0);
 }

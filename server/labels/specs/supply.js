@@ -13,11 +13,18 @@ const RUNS = [
 	[VOLTS, `${HERTZ}(?= ?HZ|$)`],
 ].map((parts) => new RegExp(String.raw`(?<![\d.,/-])${parts.join(" ?[/~-] ?")}(?![\d.,]\d|\d)`));
 
+/** Phase and frequency alone, under a caption that names both. */
+const SHORT_RUN = new RegExp(String.raw`PH(?:ASE)?\.? ?[/-] ?HZ\W*${PHASE}[/-]${HERTZ}(?!\d)`);
+const SHORT_RUN_REVERSED = new RegExp(String.raw`HZ ?[/-] ?PH(?:ASE)?\W*${HERTZ}[/-]${PHASE}(?!\d)`);
+
 const PHASE_MARKS = [
-	["1", /SINGLE[ -]?PH|MONO(?:F|PH)AS|EINPHAS|(?<![\dA-Z.,])1 ?(?:N ?)?(?:~(?!\d(?!\d\d))|X ?[12]\d\d(?!\d| ?MM))/],
+	[
+		"1",
+		/SINGLE[ -]?PH|MONO(?:F|PH)AS|EINPHAS|\b1\/?N\/?PE|(?<![\dA-Z.,])1 ?(?:N ?)?(?:~(?!\d(?!\d\d))|X ?[12]\d\d(?!\d| ?MM))/,
+	],
 	[
 		"3",
-		/THREE[ -]?PH|TRI(?:F|PH)AS|DREIPHAS|DREHSTROM|(?<![\dA-Z.,])3 ?(?:N ?)?(?:~(?!\d(?!\d\d))|X ?[2-6]\d\d(?!\d| ?MM)|-? ?MOT\b|N? ?AC ?\d{3})/,
+		/THREE[ -]?PH|TRI(?:F|PH)AS|DREIPHAS|DREHSTROM|\b3\/?N?\/?PE|(?<![\dA-Z.,])3 ?(?:N ?)?(?:~(?!\d(?!\d\d))|X ?[2-6]\d\d(?!\d| ?MM)|-? ?MOT\b|N? ?AC ?\d{3})/,
 	],
 ];
 
@@ -27,7 +34,9 @@ export function supplyIn(text) {
 		(groups) => groups && valueOf(groups.voltage, { key: "voltage" }),
 	);
 	return [
-		...Object.entries(run ?? {}).map(([key, value]) => ({ key, value })),
+		...Object.entries(run ?? (text.match(SHORT_RUN) ?? text.match(SHORT_RUN_REVERSED))?.groups ?? {}).map(
+			([key, value]) => ({ key, value }),
+		),
 		...PHASE_MARKS.filter(([, mark]) => mark.test(text)).map(([value]) => ({ key: "phase", value })),
 	];
 }

@@ -5,7 +5,7 @@
 const UNITS = [
 	[
 		"other",
-		String.raw`(?:GAL(?:LONS?)?S?\.?|L) ?(?:/|PER ?)(?:HO?U?R?|MIN|D)|GPH|KWH|BTU ?/ ?(?:WH?|FT|CU)|IN(?:CHES|\.)? ?W\.? ?C|W\.C|MBAR|[UM]FD?|MM|OZS?|[MG]HZ|DBA?`,
+		String.raw`(?:GAL(?:LONS?)?S?\.?|L) ?(?:/|PER ?)(?:HO?U?R?|MIN|D)|GPH|KWH|BTU ?/ ?(?:WH?|FT|CU)|IN(?:CHES|\.)? ?W\.? ?C|W\.C|MBAR|[UM]FD?|MM|OZS?|[MG]HZ|DBA?|L\.?R\.?A`,
 	],
 	["btu", String.raw`MBH|[KM]BTU(?:/?HR?)?`, "MBH"],
 	["btu", String.raw`B\.?T\.?U\.?S?(?: ?(?:/|PER)? ?(?:HOUR|HR?))?`],
@@ -27,7 +27,7 @@ const UNITS = [
 	["capacity", String.raw`GAL(?:LONS?|ONES|S)?`, "gal"],
 	["capacity", String.raw`LIT(?:RES?|ERS?|ROS?)|LTR?S?|L`, "L"],
 	["capacity", String.raw`CU\.? ?FT|CUBIC ?FEET`, "cu ft"],
-	["capacity", String.raw`M[3']?/H`, "m³/h"],
+	["capacity", String.raw`M[32']?/H`, "m³/h"],
 	["capacity", "GPM", "GPM"],
 	["capacity", "TONS?", "ton"],
 	["capacity", "KG", "kg"],
@@ -41,14 +41,15 @@ const CAPTIONS = [
 	["hp", "HORSE ?POWER"],
 	["rpm", "SPEED|VITESSE|VELOCIDAD|DREHZAHL"],
 	["identifier", String.raw`MODEL[EO]?|MOD|SERI(?:AL|E)|SER|[SPM]/N|TYPE?|TIPO|CAT|PART|SPEC|NO|NR|ANSI?|CSA|UL|TEL`],
-	["other", String.raw`FRAME|FR|S\.?F|CODE|CLASS|AMB|EFF|P\.?F|COS|L\.?R\.?A|IP|DATE|QTY|POLES?|WEIGHT`],
+	["other", String.raw`FRAME|FR|S\.?F|CODE|CLASS|AMB|EFF|P\.?F|COS|IP|DATE|QTY|POLES?|WEIGHT`],
 ];
 
 /** Words that are often printed hard against a unit, or lose the space beside it. */
 const NEIGHBOURS =
 	"MAX|MIN|RATED|TOTAL|INPUT|OUTPUT|VOLTS?|HZ|AMPS?|PHASE|PRESSURE|CAPACITY|TEST|WORKING|POWER|MOTOR|ONLY|FREQ|HEATING|COOLING|RATING";
-/** From this length a word is believed even inside a run of letters. */
-const DISTINCT_LENGTH = 5;
+/** Words that are believed even inside a run of letters, though not the AMPS of "LAMPS". */
+const isDistinct = (word, letterBefore) =>
+	word.length >= 5 || /^BTU|^PSIG|^RPM/.test(word) || (word === "AMPS" && letterBefore !== "L");
 
 const TERMS = [
 	...CAPTIONS.map(([key, pattern]) => ({ key, pattern, isUnit: false })),
@@ -67,7 +68,7 @@ function longestAt(text, start) {
 		const word = sticky.exec(text)?.[0];
 		if (!word || word.length <= (best?.word.length ?? 0)) continue;
 		const end = start + word.length;
-		if (word.length >= DISTINCT_LENGTH || (opens && CLOSES.test(text.slice(end))))
+		if (isDistinct(word, text[start - 1]) || (opens && CLOSES.test(text.slice(end))))
 			best = { key, unit, isUnit, word, start, end };
 	}
 	return best;
