@@ -7,30 +7,41 @@ import { foldLookalikes, squash } from "./text.js";
 const isRetail = ({ format }) => /^(EAN|UPC|ISBN)/i.test(format);
 
 /** The parts of a code's text that may each be a value: a 2D code often holds several, or a web address. */
-const partsOf = ({ text }) => [text, ...text.split(/[^\w ./-]+/), ...text.split(/[^\w.-]+/)].map(squash);
+const partsOf = ({ text }) => [...text.split(/[^\w ./-]+/), ...text.split(/[^\w.-]+/), text];
+
+/** Prefixes that say what a barcode holds and are not printed as part of it: S for a serial, P or 1P for a product. */
+const DATA_IDENTIFIER = /^(S|SN|1?P|21)$/;
 
 /**
- * What a barcode says that `text` is, in squashed form, or null if none holds it. A barcode has a checksum or strict
- * patterns, so it settles look-alikes and one other misread character. A last character that differs is left
- * alone, since stickers numbered in sequence differ just so.
+ * Whether `code` is `read` but for look-alikes and one other misread character. A last character that differs
+ * doesn't count, since units numbered in sequence differ just so.
+ */
+function isMisreadOf(read, code) {
+	const edits = distance(foldLookalikes(code), foldLookalikes(read));
+	if (code.length !== read.length)
+		return edits === 1 && read.length >= 8 && !code.includes(read) && !read.includes(code);
+	return edits === 0 || (read.length >= 7 && edits <= (read.length >= 12 ? 2 : 1) && code.at(-1) === read.at(-1));
+}
+
+/**
+ * What a barcode says that `text` is, as `{ text, isWhole }`, or null if none holds it. `isWhole` is false when the
+ * barcode has a few characters more, which may be its own check character or may be hidden in the print.
  */
 export function barcodeFor(text, barcodes) {
 	const read = squash(text);
 	if (read.length < 5) return null;
 	const parts = barcodes.flatMap(partsOf);
-	if (parts.includes(read)) return read;
-	const folded = foldLookalikes(read);
-	const isNear = (part) => {
-		const edits = distance(foldLookalikes(part), folded);
-		if (part.length !== read.length) return edits === 1 && read.length >= 8 && !part.includes(read);
-		return edits === 0 || (read.length >= 7 && edits <= (read.length >= 12 ? 2 : 1) && part.at(-1) === read.at(-1));
-	};
-	const near = parts.find(isNear);
-	if (near) return near;
-	const whole = read.length >= 7 && parts.find((part) => foldLookalikes(part).includes(folded));
-	if (!whole) return null;
-	const start = foldLookalikes(whole).indexOf(folded);
-	return whole.slice(start, start + read.length);
+	const same = parts.find((part) => squash(part) === read) ?? parts.find((part) => isMisreadOf(read, squash(part)));
+	if (same) return { text: same.trim(), isWhole: true };
+
+	const placeIn = (part) => foldLookalikes(squash(part)).indexOf(foldLookalikes(read));
+	const longer = read.length >= 7 && parts.find((part) => placeIn(part) >= 0);
+	if (!longer) return null;
+	const [code, start] = [squash(longer), placeIn(longer)];
+	const extra = code.slice(0, start) + code.slice(start + read.length);
+	if (extra.length > 4 || (start === extra.length && DATA_IDENTIFIER.test(extra)))
+		return { text: code.slice(start, start + read.length), isWhole: true };
+	return { text: longer.trim(), isWhole: false };
 }
 
 /** Candidates from barcodes whose printed value was not read: one by a caption, or a lone one that looks like a serial. */

@@ -1,20 +1,23 @@
-import { placesFor } from "./layout.js";
+import { WEAK } from "./captions.js";
+import { placesFor, rowSlope } from "./layout.js";
 import { shapeScore, valueIn } from "./shape.js";
-import { hasDigit } from "./text.js";
+import { hasDigit, squash } from "./text.js";
 
-const PLACE_WEIGHTS = { inline: 1, beside: 0.97, under: 0.93, above: 0.62 };
+const PLACE_WEIGHTS = { inline: 1, beside: 0.97, under: 0.93, above: 0.62, askew: 0.62 };
 const CAPTIONS_UNDER_VALUES = { ...PLACE_WEIGHTS, under: 0.62, above: 0.9 };
 
 /** Some plates print each caption under its value. There, captions with figures only above them are the most. */
-function placeWeights(placesOfCaptions) {
+function placeWeights(captions, placesOfCaptions) {
 	let lean = 0;
-	for (const places of placesOfCaptions) {
+	for (const [index, places] of placesOfCaptions.entries()) {
+		// Units stand under their figures on many plates whose other captions do not.
+		const weight = captions[index].role === "other" ? 0.15 : 1;
 		const has = (...names) =>
 			places.some(
 				({ piece, place, fit }) => names.includes(place) && fit > 0.8 && hasDigit(piece.text) && !piece.previous?.role,
 			);
 		const isInline = places.some(({ piece, place }) => place === "inline" && hasDigit(piece.text));
-		if (!isInline && !has("beside")) lean += has("above") - has("under");
+		if (!isInline && !has("beside")) lean += weight * (has("above") - has("under"));
 	}
 	return lean > 0 ? CAPTIONS_UNDER_VALUES : PLACE_WEIGHTS;
 }
@@ -48,21 +51,34 @@ function settle(links) {
 		});
 }
 
+/** "TYPE" names the model on many plates, but seldom beside a real "MODEL" or when its value is a few letters. */
+function strengthOf({ role, strength }, value, captions) {
+	if (strength >= WEAK) return strength;
+	const isOutranked = captions.some((other) => other.role === role && other.strength >= WEAK);
+	return strength * (isOutranked ? 0.75 : 1) * (squash(value.text).length < 5 ? 0.8 : 1);
+}
+
 /**
  * The values that captions point to, as `candidates` (`{ field, value, score, caption }`),
  * and the set of pieces that are `claimed` by any caption.
  */
 export function findCaptioned(pieces) {
 	const captions = pieces.filter((piece) => piece.role);
-	const places = captions.map((caption) => placesFor(caption, pieces));
-	const weights = placeWeights(places);
+	const slope = rowSlope(pieces);
+	const places = captions.map((caption) => placesFor(caption, pieces, slope));
+	const weights = placeWeights(captions, places);
 	const links = settle(
 		captions.flatMap((caption, index) => places[index].map((place) => linkOf(caption, place, weights))),
 	);
 	return {
 		candidates: links
 			.filter(({ value, score }) => value && score > 0)
-			.map(({ caption, value, score }) => ({ field: caption.role, value, caption, score: score * caption.strength })),
+			.map(({ caption, value, score }) => ({
+				field: caption.role,
+				value,
+				caption,
+				score: score * strengthOf(caption, value, captions),
+			})),
 		claimed: new Set(
 			links
 				.filter(

@@ -9,6 +9,8 @@ const { groups, numberWords, lookalikeWords } = JSON.parse(
 /** A caption this long is not part of a value by chance, so it may be damaged or touch its neighbours. */
 const DISTINCTIVE = 5;
 const DAMAGED = 0.9;
+/** A caption under this strength, such as "Type" or "No.", often names something else. */
+export const WEAK = 0.85;
 
 /** The characters of `text` that a caption is matched on, each with its place. "N°" is spelt "NO". */
 function lettersOf(text) {
@@ -50,19 +52,22 @@ function standsAsCaption(text, start, end, entry, followsCaption) {
 	const [before, after] = [text[start - 1] ?? " ", text.slice(end)];
 	const size = lettersOf(printed).length;
 	const digits = countOf(printed, /\d/g) - countOf(entry.phrase, /\d/g);
-	if (digits > (size >= DISTINCTIVE || /^\.?\s?[:：]/.test(after) ? 1 : 0)) return false;
+	const spareDigits = Number(size >= DISTINCTIVE) + Number(/^[.:：]/.test(after) && size >= 3);
+	if (digits > spareDigits) return false;
 	if (/^[a-z]{2}|^[a-z]\b/.test(after) && /[a-z]$/.test(printed)) return false;
 
 	const opens = followsCaption || /[^A-Za-z\d/-]/.test(before) || (before === "/" && size >= 3 && !/\d/.test(after[0]));
 	const punctuated = /^\.?\s?[:：#]/.test(after);
 	const isField = entry.role !== "other" && entry.strength === 1;
+	const isOwnWord = /^[A-Z][a-z]{2}/.test(printed) && /[A-Z\d]/.test(before);
+	if (size >= 4 && (punctuated || isOwnWord)) return !/[a-z]{2}/.test(before + printed[0]);
 	if (size >= DISTINCTIVE + (isField ? 0 : 1)) return opens || isField || !/[A-Za-z]/.test(before);
 	if (/^[SMP]\/N/i.test(printed)) return opens || punctuated || breaksAt(text, end) || /\d/.test(before);
-	if (!opens) return size >= 3 && /\d/.test(before) && (punctuated || (isField && after.startsWith(".")));
+	if (!opens) return size >= 3 && /\d/.test(before) && (punctuated || (isField && /^(\.|\d{4})/.test(after)));
 	if (punctuated || /^($|[\s.,;(]|\/\s?[A-Za-z]{3})/.test(after)) return true;
 	// Touching its value: "TypUPS25", "SER4021", "VOLTS230".
 	if (size < 3 || after.startsWith("-")) return false;
-	return breaksAt(text, end) || size >= 4 || (isField && start === 0);
+	return breaksAt(text, end) || size >= 4 || (entry.role !== "other" && start === 0 && /^\S*\d/.test(after));
 }
 
 /**
@@ -73,7 +78,7 @@ function takesFromValue(text, shorter, longer, followsCaption) {
 	const extra = text.slice(shorter.end, longer.end);
 	if (/^\s*[:#]/.test(extra)) return true;
 	if (breaksAt(text, longer.end) && text[longer.end] !== "-") return false;
-	if (/^[.\s]*(NO|NUMBER)$/i.test(extra)) return false;
+	if (/^[.\s]*NO$/i.test(extra) || /NUM[BM]ER$/i.test(text.slice(0, longer.end))) return false;
 	if (extra.length > 3 || (shorter.end - shorter.start < DISTINCTIVE && !breaksAt(text, shorter.end))) return false;
 	return breaksAt(text, shorter.end) || !(followsCaption || extra === "O" || /È/.test(text));
 }
@@ -134,12 +139,13 @@ function captionAt(text, letters, first, followsCaption) {
 /** "MODEL/MODÈLE" and "Type / Model" are one caption, as is "Order" with the "No." that follows it. */
 function joined(text, previous, next) {
 	const between = text.slice(previous.end, next.start);
-	if (!/^[\s./|()-]*$/.test(between)) return null;
+	// A slash is often read as I or l.
+	if (!/^[\s./|()-]*[Il]?$/.test(between)) return null;
 	const isBareNumber = /^N[or°º]$/i.test(text.slice(next.start, next.end));
 	if (isBareNumber) return { ...previous, end: next.end };
 	if (previous.role !== next.role || (previous.role === "other" && !between.includes("/"))) return null;
-	if (previous.strength !== next.strength && /^\s+$/.test(between) && Math.min(previous.strength, next.strength) < 0.85)
-		return null;
+	const opensValue = next.strength < WEAK && !between.includes("/") && /^\s?\d/.test(text.slice(next.end));
+	if (opensValue) return previous;
 	return { ...previous, strength: Math.max(previous.strength, next.strength), end: next.end };
 }
 

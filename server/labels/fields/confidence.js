@@ -33,7 +33,7 @@ const BY_WEAKEST_CHARACTER = [
 	[0.9, 0.95],
 	[0.98, 0.99],
 ];
-const WITH_LOOKALIKE = 0.6;
+const WHEN_SUSPECT = 0.6;
 
 /** The chance that a field is right: that the right text was chosen, and that it was then read right. */
 export function fieldConfidence([chosen, runnerUp], reading) {
@@ -43,6 +43,6 @@ export function fieldConfidence([chosen, runnerUp], reading) {
 		choice *
 		along(BY_AGREEMENT, reading.agreement) *
 		along(BY_WEAKEST_CHARACTER, reading.weakestCharacter) *
-		(reading.hasLookalike ? WITH_LOOKALIKE : 1)
+		(reading.isSuspect ? WHEN_SUSPECT : 1)
 	);
 }

@@ -1,4 +1,4 @@
-/** Where a caption's value may stand, judged on boxes alone. */
+import { hasDigit } from "./text.js";
 
 const right = (box) => box.x + box.width;
 const bottom = (box) => box.y + box.height;
@@ -9,13 +9,42 @@ const middleY = (box) => box.y + box.height / 2;
 const fade = (amount, near, far) => Math.max(0, Math.min(1, (far - amount) / (far - near)));
 
 /** How well `box` stands to the right of `caption` on its row. Stamped values sit a little off the row. */
-export function besideFit(caption, box) {
+export function besideFit(caption, box, slope = 0) {
 	const height = Math.max(caption.height, box.height);
 	const gap = (box.x - right(caption)) / height;
 	if (gap < -1.2 || box.x < middleX(caption)) return 0;
-	const drift = Math.abs(middleY(box) - middleY(caption)) / height;
+	const drift = Math.abs(middleY(box) - middleY(caption) - slope * (middleX(box) - middleX(caption))) / height;
 	const slack = Math.min(0.2, Math.max(0, gap) * 0.02);
 	return fade(drift, 0.2, 1.25 + slack) * (0.8 + 0.2 * fade(gap, 3, 25));
+}
+
+/** How well `box` stands under a barcode, decoded or not, that is on the caption's row. */
+function askewFit(caption, box) {
+	const drop = (middleY(box) - middleY(caption)) / Math.max(caption.height, box.height);
+	return box.x > right(caption) && drop > 0.8 ? fade(drop, 2, 5) : 0;
+}
+
+const SLOPES = Array.from({ length: 21 }, (_, step) => (step - 10) / 100);
+
+/** The slope at which most boxes line up in rows. A photo taken from one side leaves rows a little off level. */
+export function rowSlope(pieces) {
+	const boxes = pieces.filter(({ line }) => !line.sideways).map(({ line, box }) => ({ line, ...box }));
+	const pairs = boxes.flatMap((box) =>
+		boxes
+			.filter(
+				(other) =>
+					other.line !== box.line && other.x > right(box) - box.height && Math.abs(other.y - box.y) < 4 * box.height,
+			)
+			.map((other) => ({
+				run: middleX(other) - middleX(box),
+				rise: middleY(other) - middleY(box),
+				height: box.height,
+			})),
+	);
+	const support = (slope) =>
+		pairs.reduce((sum, { run, rise, height }) => sum + fade(Math.abs(rise - slope * run) / height, 0.05, 0.35), 0) -
+		25 * Math.abs(slope);
+	return SLOPES.map((slope) => ({ slope, support: support(slope) })).sort((a, b) => b.support - a.support)[0].slope;
 }
 
 /** How well `lower` stands under `upper` in its column, with room between them for a barcode. */
@@ -55,45 +84,39 @@ function nearest(caption, pieces, fitOf, order) {
 	return found;
 }
 
-/** The pieces that may be `caption`'s value: `[{ piece, place, fit }]`, with `fit` from 0 to 1. */
-export function placesFor(caption, pieces) {
-	const placed = (place, found) => found.map((one) => ({ ...one, place }));
-	const { box, next, line } = caption;
-	const inline = [];
-	for (
-		let piece = next, fit = 1;
-		piece && !piece.role;
-		piece = piece.next, fit *= /\d/.test(piece?.previous.text) ? 0.3 : 0.85
-	) {
-		inline.push({ piece, place: "inline", fit });
+/** The runs of text after a caption in its own line, up to the next caption. One with a figure hides the rest. */
+function inline(caption) {
+	const found = [];
+	let fit = 1;
+	for (let piece = caption.next; piece && !piece.role; piece = piece.next) {
+		found.push({ piece, fit });
+		fit *= hasDigit(piece.text) ? 0.3 : 0.85;
 	}
-	if (line.sideways) return inline;
-	const level = pieces.filter((piece) => !piece.line.sideways);
-	const rest = pieces.filter((piece) => piece.line === line && piece.start > caption.start);
-	const isRowOpen = rest.every((piece) => !piece.role && !/\d/.test(piece.text));
-	const beside = isRowOpen
-		? nearest(
-				caption,
-				level,
-				(other) => besideFit(box, other),
-				(other) => other.x,
-			)
-		: [];
-	return [
-		...inline,
-		...placed("beside", beside),
-		...placed(
-			"under",
-			nearest(caption, level, (other) => stackedFit(box, other), middleY),
+	return found;
+}
+
+/** The pieces that may be `caption`'s value: `[{ piece, place, fit }]`, with `fit` from 0 to 1. */
+export function placesFor(caption, pieces, slope) {
+	const { box, line } = caption;
+	const level = line.sideways ? [] : pieces.filter((piece) => !piece.line.sideways);
+	const search = (fitOf, order) => nearest(caption, level, fitOf, order);
+	const isRowOpen = pieces.every(
+		(piece) => piece.line !== line || piece.start <= caption.start || !(piece.role || hasDigit(piece.text)),
+	);
+	const places = {
+		inline: inline(caption),
+		beside: isRowOpen
+			? search(
+					(other) => besideFit(box, other, slope),
+					(other) => other.x,
+				)
+			: [],
+		askew: isRowOpen && caption.role !== "other" ? search((other) => askewFit(box, other), middleY) : [],
+		under: search((other) => stackedFit(box, other), middleY),
+		above: search(
+			(other) => stackedFit(other, box),
+			(other) => -middleY(other),
 		),
-		...placed(
-			"above",
-			nearest(
-				caption,
-				level,
-				(other) => stackedFit(other, box),
-				(other) => -middleY(other),
-			),
-		),
-	];
+	};
+	return Object.entries(places).flatMap(([place, found]) => found.map((one) => ({ ...one, place })));
 }

@@ -1,4 +1,4 @@
-import { findCaptions } from "./captions.js";
+import { findCaptions, WEAK } from "./captions.js";
 import { countOf, hasDigit } from "./text.js";
 
 /** A gap between two characters of this many line heights parts two cells of a table. */
@@ -46,7 +46,7 @@ function isInProse(text, caption, previous) {
 	const wordsIn = (part) => countOf(part, /\b[A-Za-z]{2,}\b/g);
 	if (/\b(the|this|and|for|with|use|your|of|or|all|on)\s+$/i.test(before)) return true;
 	if (!hasDigit(after) && wordsIn(after) >= 3 && wordsIn(before) >= 1) return true;
-	return caption.strength < 0.85 && !previous && !hasDigit(before) && wordsIn(before) >= 2;
+	return caption.strength < WEAK && !previous && !hasDigit(before) && wordsIn(before) >= 2;
 }
 
 function piecesOf(line) {

@@ -24,7 +24,8 @@ const weakestIn = ({ text, chars }) =>
 	Math.min(1, ...chars.filter((_, index) => isSignificant(text[index])).map(({ confidence }) => confidence));
 
 /** The places of an O, I or l among figures, where the same print is more often a 0 or a 1. */
-export const suspectPlaces = (text) => [...text.matchAll(/(?<=\d)[OoIl]|[OoIl](?=\d)/g)].map(({ index }) => index);
+export const suspectPlaces = (text) =>
+	[...text.matchAll(/(?<=\d)[OoIl]|[OoIl](?=\d)|(?<=\d[-./]?[A-Z]{0,2})O(?![A-Z]{2})/g)].map(({ index }) => index);
 
 /** The reading with most weight behind it. One that has a figure where another has its look-alike letter counts more. */
 function vote(readings) {
@@ -38,9 +39,9 @@ function vote(readings) {
 
 /** `printed` with its letters and figures replaced by a barcode's, keeping its spaces and punctuation. */
 function respell(printed, code) {
-	if (squash(printed) === code) return printed;
-	if (squash(printed).length !== code.length) return code;
-	const characters = [...code];
+	const characters = [...squash(code)];
+	if (squash(printed) === squash(code)) return printed;
+	if (squash(printed).length !== characters.length) return code;
 	return [...printed].map((character) => (isSignificant(character) ? characters.shift() : character)).join("");
 }
 
@@ -62,8 +63,9 @@ function respellings({ text, chars }) {
  * Gives the `text`, its other possible `spellings`, and the evidence that confidence rests on.
  */
 export async function settleValue(page, { field, value }) {
-	const code = value.line ? barcodeFor(value.text, page.barcodes) : squash(value.text);
-	if (code) return { text: respell(value.text, code), spellings: [value.text], byBarcode: true };
+	const code = barcodeFor(value.text, page.barcodes);
+	if (code?.isWhole || !value.line)
+		return { text: respell(value.text, code?.text ?? value.text), spellings: [value.text], byBarcode: true };
 
 	const rereads = await page.reread(value.box);
 	const readings = [readingOf(value), ...rereads.map((reread) => valueInReread(reread, value, field))];
@@ -71,10 +73,10 @@ export async function settleValue(page, { field, value }) {
 	const agreeing = readings.filter(({ text }) => squash(text) === squash(best.text));
 	return {
 		text: best.text,
-		spellings: [...readings.map(({ text }) => text), ...respellings(best)],
+		spellings: [...(code ? [code] : []), ...readings].map(({ text }) => text).concat(respellings(best)),
 		byBarcode: false,
 		agreement: agreeing.length / readings.length,
 		weakestCharacter: agreeing.reduce((sum, reading) => sum + weakestIn(reading), 0) / agreeing.length,
-		hasLookalike: suspectPlaces(best.text).length > 0,
+		isSuspect: Boolean(code) || suspectPlaces(best.text).length > 0,
 	};
 }

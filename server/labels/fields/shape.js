@@ -14,7 +14,7 @@ const DECOYS = [
 	RATING,
 	DATE,
 	/^(?:ANSI?|CSA|CAN\/|UL|IEC|ISO|DIN|EN|BS|NSF|ASME|ASHRAE|AHRI|NFPA|NOM|VDE|CFR|ICES|NMB)[\s/-]*(?:STD|EN)?[\s.]*[A-Z]?\d/i,
-	/Z21\.|C22\.2|21CFR/i,
+	/Z21\.|C22\.2|21CFR|^CE[\s-]?0\d{3}/i,
 	/^IP\s?[X\d]\d$/i,
 	/^R-?\d{2,4}[A-Z]{0,2}$/i,
 	/^(?:[\dA-F]{2}[:-]){5}[\dA-F]{2}$/i,
@@ -24,14 +24,16 @@ const DECOYS = [
 	/\d\s?[x×]\s?\d+\s?[x×]\s?\d/i,
 ];
 
-/** Numbers that pass for a model or serial only when a caption says so: file numbers, postcodes, mere ratings. */
+/** Numbers that pass for a model or serial only when a caption says so: file numbers, addresses, ratings, marks. */
 const LIKELY_DECOYS = [
-	/^(?:E|SA|MH|LR|MP)\s?\d{4,6}$/,
+	/^(?:CSA|UL)?\s?(?:E|SA|MH|LR|MP)\s?\d{4,6}\b|PAT\.|\b(?:Ltd|Inc|Corp|GmbH)/,
 	/\b[A-Z]{2}[,.\s]*\d{5}(?:-\d{4})?$(?<=[a-zA-Z][,.\s]+[A-Z]{2}[,.\s]*\d{5}(?:-\d{4})?)/,
 	/^[A-Z]\d[A-Z]\s?\d[A-Z]\d$/,
 	/^[A-Z]{1,2}-\d{5}(?:\s?[A-Z][a-z]|$)/,
 	/\d\s?(?:HZ|VAC|VDC|BTU|PSI|RPM|KW\b|KWH|M3|°C)/i,
 	/^[\d.,/-]+\s?V\W/i,
+	/^\d{4,5}\s?[A-Z][a-zà-ÿ]{3}|(?:stra[sß]+e|str\.|weg|street|road|avenue|drive|blvd)/i,
+	/^(?:CE\s?M?\s?-?\d{2}|V?\d{1,2}\.\d|x\d)/,
 ];
 
 export const isDecoy = (text) => DECOYS.some((pattern) => pattern.test(text));
@@ -40,6 +42,8 @@ export const isLikelyDecoy = (text) => isDecoy(text) || LIKELY_DECOYS.some((patt
 /** Whether `word`, with `rest` of the line from it on, carries on a value that began with `taken`. */
 function continues(field, taken, word, rest) {
 	if (PLAIN_RATING.test(rest) || DATE.test(word) || /^\(|[:：]/.test(word) || taken.endsWith(",")) return false;
+	const hasLongCode = hasDigit(taken) && /\S{9}$/.test(taken);
+	if (hasLongCode && /^[A-Za-z]{3}/.test(word) && !hasDigit(word)) return false;
 	if (field === "serial") return hasDigit(word) ? !RATING.test(word) : word.length <= 2 || !hasDigit(taken);
 	const isWord = /^[A-Za-z]{5,}$/.test(word);
 	return !(isWord && hasDigit(taken) && squash(taken).length >= 5);
@@ -59,6 +63,7 @@ export function valueIn(piece, field) {
 function modelShape(text, size, digits) {
 	const words = countOf(text, /\S+/g);
 	if (size < 2 || size > 32 || words > 5) return 0;
+	if (digits === 0 && /^[A-Z]+-[A-Z-]+$/.test(text)) return 0.7;
 	if (digits === 0) return size >= 3 && words <= 3 ? 0.5 : 0.1;
 	if (size === 2) return digits === 1 ? 0.6 : 0.4;
 	if (digits === size) return size === 3 || size > 12 ? 0.7 : 0.85;
@@ -68,7 +73,7 @@ function modelShape(text, size, digits) {
 
 function serialShape(text, size, digits) {
 	if (size < 4 || size > 32 || digits < 2) return 0;
-	if (/[a-z]{4,}/.test(text)) return 0.4;
+	if (/[a-z]{4,}|[:：]/.test(text)) return 0.3;
 	if (size < 6) return digits >= size - 1 ? 0.7 : 0.45;
 	return digits / size >= 0.3 ? 1 : 0.75;
 }

@@ -11,7 +11,9 @@ function codeIn(piece, field) {
 	if (first < 0) return null;
 	const startsWithFigures = /^\d/.test(words[first][0]);
 	if (first > 0 && startsWithFigures && (field === "model" || words[first - 1][0].length <= 3)) first -= 1;
-	return valueIn(slice(piece.line, piece.start + words[first].index, piece.end), field);
+	const { 0: word, index } = words[first];
+	const touchingName = word.match(/^[A-Z][a-z]{3,}(?=[A-Z]+-?\d)/)?.[0] ?? "";
+	return valueIn(slice(piece.line, piece.start + index + touchingName.length, piece.end), field);
 }
 
 function modelLikeness(text) {
@@ -19,8 +21,8 @@ function modelLikeness(text) {
 	const digits = countOf(text, /\d/g);
 	if (length < 4 || length > 24 || digits === length || /[,:=%°]/.test(text)) return 0;
 	if (/\d{8}/.test(text)) return 0.3;
-	if (/[a-z]{3}/.test(text) || countOf(text, /\S+/g) > 2) return 0.7;
-	return (/^[A-Z]/.test(text) ? 0.9 : 0.7) + (/[A-Z\d]-[A-Z\d]/.test(text) ? 0.1 : 0) - (length < 5 ? 0.15 : 0);
+	if (/[a-z]{3}/.test(text) || countOf(text, /\S+/g) > 2) return 0.8;
+	return (/^\d?[A-Z]/.test(text) ? 0.9 : 0.75) + (/[A-Z\d]-[A-Z\d]/.test(text) ? 0.1 : 0) - (length < 5 ? 0.15 : 0);
 }
 
 function serialLikeness(text) {
@@ -41,7 +43,9 @@ export function findUncaptioned(pieces, { barcodes, maker }) {
 		model(value) {
 			const size = Math.min(1, Math.max(-1, value.box.height / usualHeight - 1));
 			const isNearMaker = maker?.box && distanceBetween(value.box, maker.box) < 3;
-			return modelLikeness(value.text) * (0.45 + 0.08 * size + (isNearMaker ? 0.05 : 0));
+			return (
+				modelLikeness(value.text) * (0.45 + 0.08 * size + (isNearMaker || barcodeFor(value.text, barcodes) ? 0.05 : 0))
+			);
 		},
 		serial: (value) => serialLikeness(value.text) * (barcodeFor(value.text, barcodes) ? 0.58 : 0.44),
 	};
