@@ -1,0 +1,5 @@
+import { AssetScreen } from "@/components/screens/AssetScreen";
+import { forRoles } from "@/components/shell/forRoles";
+import { ASSET_ROLES } from "@/constants/roles";
+
+export default forRoles(ASSET_ROLES, AssetScreen);

@@ -1,0 +1,5 @@
+import { NewAssetScreen } from "@/components/screens/AssetFormScreens";
+import { forRoles } from "@/components/shell/forRoles";
+import { ASSET_ROLES } from "@/constants/roles";
+
+export default forRoles(ASSET_ROLES, NewAssetScreen);

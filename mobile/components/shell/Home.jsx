@@ -1,0 +1,9 @@
+import { Redirect } from "expo-router";
+import { tabsFor } from "@/constants/tabs";
+import { useRole } from "@/stores/account";
+
+/** Opens the role's first tab, or the property picker until a property is chosen. */
+export function Home() {
+	const [first] = tabsFor(useRole());
+	return <Redirect href={first ? `/${first.name}` : "/properties"} />;
+}

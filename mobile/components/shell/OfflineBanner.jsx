@@ -1,0 +1,29 @@
+import { Icon, Row, Text } from "@/components/ui";
+import { tinted } from "@/constants/tokens";
+import { useT } from "@/hooks/useT";
+import { makeStyles } from "@/hooks/useTheme";
+import { useOnline } from "@/stores/connection";
+
+export function OfflineBanner() {
+	const t = useT();
+	const styles = useStyles();
+	if (useOnline()) return null;
+	return (
+		<Row role="status" aria-live="polite" style={styles.banner}>
+			<Icon name="cloud-offline" size={16} tone="warning" />
+			<Text variant="small" tone="warning" bold>
+				{t("common.offline")}
+			</Text>
+		</Row>
+	);
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+	banner: {
+		...tinted(colors.warning),
+		justifyContent: "center",
+		paddingHorizontal: space.lg,
+		paddingVertical: 6,
+		borderBottomWidth: 1,
+	},
+}));

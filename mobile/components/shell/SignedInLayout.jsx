@@ -1,0 +1,18 @@
+import { Stack } from "expo-router";
+import { ErrorState, Screen, Skeleton } from "@/components/ui";
+import { SignOutButton } from "@/components/settings/SignOutButton";
+import { useRefresh } from "@/hooks/useRefresh";
+import { refreshAccount, useAccount } from "@/stores/account";
+
+/** Keeps the account fresh. Its screens open from the cached one, and wait only the first time on a device. */
+export function SignedInLayout() {
+	const known = useAccount((state) => Boolean(state.me));
+	const { error, refresh } = useRefresh(refreshAccount);
+
+	if (known) return <Stack screenOptions={{ headerShown: false }} />;
+	return (
+		<Screen footer={error && <SignOutButton />}>
+			{error ? <ErrorState error={error} onRetry={refresh} /> : <Skeleton count={2} />}
+		</Screen>
+	);
+}

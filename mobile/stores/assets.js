@@ -1,0 +1,32 @@
+import { assetService } from "@/services/assets";
+import { createRecordStore } from "./recordStore";
+
+const SEARCHED = ["name", "manufacturer", "model", "serial", "location"];
+
+function hasWords(asset, search) {
+	const text = SEARCHED.map((field) => asset[field])
+		.join(" ")
+		.toLowerCase();
+	return search
+		.toLowerCase()
+		.split(/\s+/)
+		.every((word) => text.includes(word));
+}
+
+export const assets = createRecordStore({
+	name: "assets",
+	service: assetService,
+	matches: (asset, { property_id, q }) => asset.property_id === property_id && (!q || hasWords(asset, q)),
+	compare: (a, b) => a.name.localeCompare(b.name),
+});
+
+export const updateAsset = async (id, fields) => assets.put(await assetService.update(id, fields));
+
+/**
+ * Creates an asset at most once for `key`. If an earlier try was saved and only its reply was lost, the server answers
+ * with that record, so a retry goes on to send whatever the user has changed since.
+ */
+export async function createAsset({ property_id, scan_confidence, ...fields }, { key, retry }) {
+	const asset = await assetService.create({ property_id, scan_confidence, ...fields }, key);
+	return retry ? updateAsset(asset.id, fields) : assets.put(asset);
+}

@@ -1,0 +1,10 @@
+import { router } from "expo-router";
+
+/** Goes back, or to `fallback` when the screen was opened by a link and has nothing behind it. */
+export const goBack = (fallback = "/") => (router.canGoBack() ? router.back() : router.replace(fallback));
+
+/** Closes every open screen and shows the user's first tab. */
+export function goHome() {
+	if (router.canDismiss()) router.dismissAll();
+	router.replace("/");
+}
