@@ -36,7 +36,7 @@ const PARTS = {
 };
 
 /** A plate with a refrigerant or a gas supply belongs to a larger machine than the parts it lists. */
-const LARGER_MACHINE = /REFRIGERANT|R410A|R134A|BTU|MANIFOLD/;
+const LARGER_MACHINE = /REFRIGERANT|R410A|R134A|BTU|MANIFOLD|[RL]{2}A(?:\d|$)|AMPACITY/;
 
 /** The kind of machine that a label's words name, as one of EQUIPMENT_KINDS, or null. */
 export function findKind(lines) {

@@ -15,20 +15,25 @@ const MOST_WORDS = 3;
 const COMPANY_TAIL = new RegExp(
 	`^(?:${[...LEGAL_FORMS.filter((form) => form.length > 2), "COLTD", ...TRADE_WORDS].join("|")})`,
 );
+const LEGAL_TAIL = /^(?:CORP|INC(?!H|L|RE)|COMPANY|LLC|LTD|GMBH|INDUSTRIES|MANUFACTURING|MFG)/;
+const PRODUCT_TAIL = /^(?:AC|GAS|ELECTRIC|COMMERCIAL)?(?:MOTOR|PUMP|BOILER|FURNACE|HEATPUMP|RANGE|REFRIGERATOR)S?$/;
 const SHORT_FORMS = new Set(LEGAL_FORMS);
 const MAKER_LEAD =
 	/(?:(?:MANUFACTURED|MADE|MFD|MFG|BUILT)BY|FABRI(?:QUEPAR|CADOPOR|CANTE?)|HERSTELLER|MANUFACTURER|BRAND|MARCA|MARQUE)$/;
 const OWNER_LEAD =
-	/(?:DIVISION|DIV|SUBSIDIARY|MEMBER|PART|TRADEMARKS?|BRAND|COMPANY)OF(?:THE)?$|LICEN[SC]E(?:DBY|FROM)$|^AN?$/;
+	/(?:DIVISION|DIV|SUBSIDIARY|MEMBER|PART|TRADEMARKS?|BRAND|COMPANY)OF(?:THE)?$|LICEN[SC]E(?:DBY|FROM)$/;
 const PART_WORDS = /COMPRESSOR|VALVE|CONTROL|THERMOSTAT|BURNER|ENGINE|REPLACE|POWEREDBY|EQUIPPED|COMPATIBLE|WORKSWITH/;
 
 /** How the words around a name use it. */
-function roleOf(before, after, nextWord) {
-	if (OWNER_LEAD.test(before)) return "owner";
+function roleOf(before, after, nextWord, { ordinary }) {
+	if (OWNER_LEAD.test(before) || (/^AN?$/.test(before) && /^(?:COMPANY|BRAND|GROUP)/.test(after))) return "owner";
 	if (before.endsWith("WWW") || /^COM(?![A-Z])/.test(after)) return "web";
-	if (before.endsWith("NEW")) return "place";
-	if (MAKER_LEAD.test(before) || COMPANY_TAIL.test(after) || SHORT_FORMS.has(nextWord)) return "company";
-	if (!before && /^(?:R|TM)?$/.test(after)) return "logo";
+	const opensTrade = before
+		? !ordinary && COMPANY_TAIL.test(after)
+		: COMPANY_TAIL.test(after) || PRODUCT_TAIL.test(after);
+	if (opensTrade || MAKER_LEAD.test(before) || LEGAL_TAIL.test(after) || SHORT_FORMS.has(nextWord)) return "company";
+	// An emblem or a trade mark sign beside a logo is read as a stray letter.
+	if (before.length <= 1 && /^(?:.|TM)?$/.test(after)) return "logo";
 	if (PART_WORDS.test(before) || PART_WORDS.test(after)) return "part";
 	return before ? "mention" : "heading";
 }
@@ -42,7 +47,12 @@ function joinWords(words) {
 
 function describe({ run, edges }, start, end, spelling, edits) {
 	const nextWord = edges.includes(end) ? run.slice(end, edges[edges.indexOf(end) + 1]) : "";
-	return { spelling, edits, role: roleOf(run.slice(0, start), run.slice(end), nextWord) };
+	return {
+		spelling,
+		edits,
+		read: run.slice(start, end),
+		role: roleOf(run.slice(0, start), run.slice(end), nextWord, spelling),
+	};
 }
 
 /** Whether the letters from `start` to `end` are a name by themselves, and not a piece of other words. */
@@ -80,15 +90,15 @@ function exactMatches(line) {
 }
 
 /** The one listed name within reach of a misread key: one edit, or two on a long name. */
-export function nearestSpelling(key) {
+export function nearestSpelling(key, { leastLoose = 4, mostEdits = 2 } = {}) {
 	if (BY_KEY.has(key)) return { spelling: BY_KEY.get(key), edits: 0 };
-	if (key.length < 4 || /\d.*\d/.test(key) || isCommon(key)) return null;
+	if (key.length < leastLoose || /\d.*\d/.test(key) || isCommon(key)) return null;
 	let best = null;
 	for (const spelling of LOOSE) {
-		const allowed = spelling.key.length >= 8 && !spelling.ordinary ? 2 : 1;
+		const allowed = spelling.key.length >= 8 && !spelling.ordinary ? mostEdits : 1;
 		if (Math.abs(spelling.key.length - key.length) > allowed) continue;
 		const edits = distance(spelling.key, key);
-		if (edits <= allowed && (!best || edits < best.edits)) best = { spelling, edits };
+		if (edits <= allowed && (!best || edits < best.edits)) best = { spelling, edits, read: key };
 	}
 	return best;
 }
@@ -106,8 +116,8 @@ function looseMatches(line) {
 const isSpelledOut = (text, { key }) => key.length > 4 || keyOf(text.replace(/\d/g, "X")).includes(key);
 
 /**
- * The listed brands in one line of text, as `{ spelling, edits, role }`. The role is `logo` (alone on its line),
- * `company`, `web`, `heading` (opens the line), `mention`, `owner`, `part` or `place`.
+ * The listed brands in one line of text, as `{ spelling, edits, read, role }`. The role is `logo` (alone on its line),
+ * `company`, `web`, `heading` (opens the line), `mention`, `owner` or `part`.
  */
 export function listedIn(text) {
 	const line = joinWords(wordsOf(text));

@@ -7,9 +7,12 @@ const TOUCHING_FORM =
 	"(?:GMBH|CORPORATION|COMPANY|CO\\.?,? ?LTD|LTD|LLC|INC\\.|INC$|CORP\\.|CORP$|S\\.P\\.A|S\\.R\\.L)(?![a-z]{1,4}\\b)";
 const COMPANY = new RegExp(`^(.{2,60}?)(?:${SPACED_FORM}|${TOUCHING_FORM})`, "iu");
 const MAKER_CAPTION =
-	/(?:^by\s|(?:manufactured|made|mf[dg]\.?|built)\s*(?:by|for)|fabriqu[eé]\s*par|fabricado\s*por|(?:manufacturer|hersteller|fabricante?|brand|marca|marque)\s*:)[\s:]*(.+)/i;
+	/(?:^by\s(?=\p{L}{4})|(?:manufactured|made|mf[dg]\.?|built)\s*(?:by|for)|fabriqu[eé]\s*par|fabricado\s*por|(?:manufacturer|hersteller|fabricante?|brand|marca|marque)\s*:)[\s:]*(.+)/iu;
 const WEB_ADDRESS =
 	/(?:w{2,3}[.,]\s?|https?:\/\/|@)(?!www)([a-z][a-z\d-]{2,30})[.,]|\b([a-z][a-z\d-]{2,30})\.(?:com|net)\b/i;
+/** Firms that put their own stickers on equipment. */
+const OTHER_FIRM =
+	/plumb|mechanical|contract|insurance|hotel|resort|rental|\bservices?\b|installed|importe[rd]|importado/i;
 const MOST_NAME_WORDS = 5;
 
 const tidy = (name) => name.replace(/^(?:[^\p{L}]|copyright|the\s)+|[^\p{L}]+$/giu, "");
@@ -41,7 +44,7 @@ function siteIn(text) {
 }
 
 function logoIn(text) {
-	const name = text.replace(/[™®©]/g, "").trim();
+	const name = text.replace(/[™®©]|^[^\p{Script=Latin}\d]+|^\S (?=\S{4})/gu, "").trim();
 	if (!/^\p{Script=Latin}[\p{Script=Latin}&.' -]{2,24}$/u.test(name)) return null;
 	const words = wordsOf(name);
 	return words.length <= 3 && !resemblesCommon(words[0]) && !isCommon(words.join("")) ? tidy(name) : null;
@@ -49,6 +52,7 @@ function logoIn(text) {
 
 /** What one line says about a maker without the help of the brand list: `{ name, role }` for each role it plays. */
 export function namesIn(text) {
+	if (OTHER_FIRM.test(text)) return [];
 	const company = companyIn(text);
 	const names = { company, web: siteIn(text), logo: company ? null : logoIn(text) };
 	return Object.entries(names)

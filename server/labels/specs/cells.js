@@ -16,6 +16,7 @@ export function spanOf(line, start, end) {
 
 /** Whether a figure touches letters that are no unit or caption, as the digits in a model number do. */
 function isInCode({ start, end }, text, terms) {
+	if (/(?:^| )\/$/.test(text.slice(0, start)) && !/\d/.test(text.slice(0, start))) return true;
 	const before = terms.find((term) => term.end === start);
 	const afterLetter =
 		before?.word.length === 1 && before.key !== "phase" && !/[\d~] ?$/.test(text.slice(0, before.start));

@@ -13,6 +13,7 @@ const REPAIRS = [
 	// Dot leaders, and a decimal point read twice.
 	[/(?<=\d)\.\.\d(?!\d)/g, (text) => `${text.slice(1)} `],
 	[/\.{2,}|\.(?=\d+[.,]\d)(?<!\d\.)/g, blank],
+	[/(?<=\b\d\d[08])\.(?=\d\d[05] ?V)/g, () => "-"],
 	// Digits read as letters in a figure: 23OV, 4O,OOO, I20V, IPH, SOHZ.
 	[/(?<=(?<![A-Z])\d[\d,.]*)O[O,]*(?=[^A-Z]|$|V|H[Z2]|W|A\b|PSI|BTU|RPM|L\b)/g, asDigits],
 	[/(?<=R-?4)[IL1][O0](?=A)|(?<=R-?)[IL](?=34A)|(?<=R-?6)[O0]{2}(?=A)/g, asDigits],

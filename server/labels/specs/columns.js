@@ -18,8 +18,17 @@ function extentOf(term) {
 function isHeader(term) {
 	if (!term.key || term.taken || term.cell.sideways || !standsAlone(term)) return false;
 	const termLetters = term.cell.tokens.reduce((sum, { word }) => sum + (word?.length ?? 0), 0);
-	return term.cell.text.length - termLetters <= MOST_OTHER_LETTERS;
+	const otherLetters = term.cell.text.replace(/[^A-Z]/g, "").length - termLetters;
+	const isBareLetter =
+		term.word.length === 1 &&
+		!/^[([]/.test(term.cell.text.slice(term.start - 1)) &&
+		!/^[)\]]/.test(term.cell.text.slice(term.end));
+	return otherLetters <= (isBareLetter ? 4 : MOST_OTHER_LETTERS);
 }
+
+/** A figure with a unit of its own that is no rating (49 m, 40 °C, 85%) belongs to no header. */
+const isFree = ({ term, inCode, cell, end }) =>
+	!term && !inCode && !/^ ?(?:[%°"]|(?:M|CM|G|FT|IN|F|C)\b)/.test(cell.text.slice(end));
 
 /** The figure that is next to a header in its column, `direction` being 1 for down and -1 for up. */
 function nextInColumn(term, figures, direction) {
@@ -36,9 +45,7 @@ function nextInColumn(term, figures, direction) {
 	});
 	const nearest = Math.min(...links.map(({ drop }) => drop));
 	return links
-		.filter(
-			({ drop, figure }) => drop < nearest + 0.5 && !figure.term && !figure.inCode && valueOf(figure.printed, term),
-		)
+		.filter(({ drop, figure }) => drop < nearest + 0.5 && isFree(figure) && valueOf(figure.printed, term))
 		.sort((a, b) => a.drift - b.drift)[0];
 }
 
@@ -48,7 +55,7 @@ const meanDrop = (links) => links.reduce((sum, { drop }) => sum + drop, 0) / lin
 function linksOf(headers, figures) {
 	const [below, above] = [1, -1].map((direction) =>
 		headers
-			.filter((term) => direction > 0 || term.isUnit)
+			.filter((term) => direction > 0 || (term.isUnit && !term.cell.hasFigures))
 			.flatMap((term) => nextInColumn(term, figures, direction) ?? []),
 	);
 	if (below.length !== above.length) return below.length > above.length ? below : above;

@@ -15,7 +15,7 @@ const DATE = [
 	`(?:${DAY}[ -]?)?${MONTH_NAME}[ .,/-]*(?:${DAY}, ?)?${YEAR}`,
 	`${MONTH_NAME}[ ./-]*\\d\\d`,
 	`${MONTH}(?:${MARK}| )${YEAR}`,
-	`${MONTH}/\\d\\d`,
+	`${MONTH}[/-]\\d\\d`,
 	`${YEAR}(?: ?(?:0[1-9]|1[0-2]))?`,
 ].join("|");
 const OPENING_DATE = new RegExp(String.raw`^(?:[^A-Z\d]|/[A-Z .]+|\([A-Z/ ]+\))*(${DATE})(?![\d/-]|\.\d|[A-Z]\d)`);

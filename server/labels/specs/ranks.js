@@ -4,8 +4,10 @@ import { isMains } from "./values.js";
 const OUTPUT = /OUTPUT|SALIDA|SORTIE|AUSGANG|SECONDARY/;
 const INPUT = /INPUT|ENTRADA|ENTREE|EINGANG|AUFNAHME|CONSUM|ABSORB/;
 const RATED = /RATED|RATING|NOMINAL|NENN|TOTAL|SUPPLY|ALIMENTA/;
-const MINIMUM = /(?<!AD|LU|TER|NO|LA)MIN(?!AL)/;
+const MINIMUM = /(?<!AD|LU|TER|NO|LA)MIN(?!AL|PUT|LET)/;
 const COMPONENT = /COMPR|FAN|BLOWER|VENTILA|OUTDOORMOTOR/;
+const CAPACITY =
+	/CAPACI|CAP(?:LB|KG|L$|GAL|US|CU)|VOLUM|INHALT|CONTENANCE|STORAGE|TANK|LOAD|CARGA|CHARGEUTILE|TRAGKRAFT|TRAGFAHIG/;
 const DECOY = -9;
 
 /** For each key, how the words around a figure raise or lower it. A figure that ends below zero is never given. */
@@ -50,14 +52,14 @@ const CLUES = {
 	hp: [[COMPONENT, -1]],
 	rpm: [[/MAX|SAFE/, -1]],
 	pressure: [
-		[/WORK|MAWP|OPERATING|SERVICE|TRABAJO|BETRIEB|PMS|WP/, 2],
+		[/WORK|MAWP|OPERATING|SERVICE|TRABAJO|BETRIEB|PMS|(?<!O)WP/, 2],
 		[/MAX|DESIGN|HIGH/, 1],
 		[/LOW(?!A)|RELIEF/, -1],
 		[/TEST|PRUEBA|ESSAI|EPREUVE|PRUF|PROOF|BURST|MANIFOLD|GAS|GAZ/, DECOY],
 		[MINIMUM, DECOY],
 	],
 	capacity: [
-		[/CAPACI|CAP$|VOLUM|INHALT|CONTENANCE|STORAGE|TANK|LOAD|CARGA|CHARGEUTILE|TRAGKRAFT|TRAGFAHIG/, 2],
+		[CAPACITY, 2],
 		[/TOTAL|RATED|NOMINAL/, 0.5],
 		[/RECOVERY|FIRSTHOUR|WEIGHT|PESO|POIDS|GEWICHT|MASS|REFRIGERANT|FACTORYCHARGE|OIL|GAS(?!WATER)/, DECOY],
 	],
@@ -68,11 +70,22 @@ const START = 2;
 /** Weights and flows are capacities only when the plate calls them so; metric twins yield to what they convert. */
 const BY_UNIT = { kg: -3.5, lb: -3.5, ton: -1, GPM: -1, "m³/h": -0.5, L: -0.2, kPa: -0.5, MPa: -0.2, kVA: -0.5 };
 
-/** How strongly a reading `{ key, unit, value, context }` claims to be the plate's rated figure. */
-export function rankOf({ key, unit, value, context }, others) {
+/** Figures that look like a rating but, given the plate's other readings, are something else. */
+const LOOKALIKES = [
+	// On a motor's plate, 90L is the frame size.
+	({ unit, context }, has) => unit === "L" && has("rpm") && !CAPACITY.test(context),
+	// On a plate with a current, 3W counts the supply's wires.
+	({ value }, has) => /^[234] W$/.test(value) && has("amps", /^\d\d/),
+	// Three-digit currents belong to three-phase machines; elsewhere a decimal point was lost.
+	({ key, value }, has) => key === "amps" && numbersOf(value).some((amps) => amps >= 100) && !has("phase", /3/),
+];
+
+/** How strongly a reading `{ key, unit, value, context }` claims to be the rated figure, among the plate's `readings`. */
+export function rankOf(reading, readings) {
+	const { key, unit, value, context } = reading;
+	const has = (wanted, pattern = /./) => readings.some((other) => other.key === wanted && pattern.test(other.value));
+	if (LOOKALIKES.some((applies) => applies(reading, has))) return DECOY;
 	const clues = CLUES[key].reduce((sum, [pattern, weight]) => sum + (pattern.test(context) ? weight : 0), 0);
 	const mains = key === "voltage" && numbersOf(value).every(isMains) ? 1 : 0;
-	// On a motor's plate, 90L is the frame size.
-	const frame = unit === "L" && others.some((other) => other.key === "rpm") ? -2 : 0;
-	return START + clues + mains + frame + (BY_UNIT[unit] ?? 0);
+	return START + clues + mains + (BY_UNIT[unit] ?? 0);
 }

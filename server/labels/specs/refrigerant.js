@@ -2,7 +2,7 @@ const LETTERED = "410A|134A|600A|404A|407[ACF]|454[BC]|448A|449A|452[AB]|513A|50
 const PLAIN = "290|507|744|717|502|123|600|22|32|12";
 const NUMBER = String.raw`((?:${LETTERED})(?![A-Z]{1,2}\d|\d{4})|(?:${PLAIN})(?![A-Z]?\d|[A-Z](?![A-Z]{3})))`;
 const OPENING = String.raw`(?:(?<![A-Z\d])|(?<=[A-Z]{5}|WITH|USE))`;
-const NAME = new RegExp(`${OPENING}(?:R|HFC|HCFC)[ -]?${NUMBER}`);
+const NAME = new RegExp(`${OPENING}(?:R|HFC|HCFC)[ -]{0,3}${NUMBER}`);
 const AFTER_CAPTION = new RegExp(
 	String.raw`(?:REFRIGERANTE?|KALTEMITTEL|FRIGORIGENE)[ :.]*${NUMBER}(?![.,]\d| ?(?:OZ|G|LB|KG))`,
 );

@@ -4,7 +4,10 @@ import { valueOf } from "./values.js";
 const UNIT_REACH = 1.5;
 const CAPTION_REACH = 22;
 /** How many other letters may come between a caption and its figure, as in "VOLTS AC 60". */
-const MOST_LETTERS_BETWEEN = 14;
+const MOST_LETTERS_BETWEEN = { rating: 14, identifier: 4, other: 0 };
+
+/** What may part a figure from its unit: "40 (gal)", "3-PHASE", "4.5 FULL LOAD AMPS". */
+const BEFORE_UNIT = /^[ \-([]{0,4}(?:(?:FULL ?LOAD|MAX|TOTAL|RATED|INPUT)\.? ?)?$/;
 
 const isFigure = (token) => Boolean(token?.printed);
 const isTerm = (token) => Boolean(token?.key);
@@ -22,7 +25,7 @@ function canCaption(term, figure) {
 	if (!isTerm(term) || !isFigure(figure) || term.taken || gapOf(term, figure) > CAPTION_REACH) return false;
 	const letters = textBetween(term, figure).replace(/[^A-Z]/g, "").length;
 	if (term.word.length === 1) return letters === 0 && standsAlone(term) && fits(figure, term);
-	return letters <= (takesAnything(term) ? 0 : MOST_LETTERS_BETWEEN) && fits(figure, term);
+	return letters <= (MOST_LETTERS_BETWEEN[term.key] ?? MOST_LETTERS_BETWEEN.rating) && fits(figure, term);
 }
 
 /** A single letter is a caption only in brackets or away from other words: "(A)", "V 230", but not "CLASS A 40". */
@@ -30,7 +33,13 @@ export const standsAlone = ({ cell, start, word }) =>
 	word.length > 1 || /(?:^|[([/\d~] ?|\b(?:V|HZ|KW|HP|RPM|MIN-1) )$/.test(cell.text.slice(0, start));
 
 function canFollow(figure, term, caption) {
-	if (!isTerm(term) || !term.isUnit || !/^[ \-([]{0,4}$/.test(textBetween(figure, term))) return false;
+	if (!isTerm(term) || !term.isUnit || !BEFORE_UNIT.test(textBetween(figure, term))) return false;
+	if (
+		/[A-Z]/.test(textBetween(figure, term)) &&
+		(caption || figure.cell !== term.cell || term !== term.cell.tokens.at(-1))
+	)
+		return false;
+	if (term.word.length === 1 && figure.cell !== term.cell && term.cell.hasFigures) return false;
 	return (
 		figure.cell === term.cell ||
 		gapOf(figure, term) < UNIT_REACH ||
@@ -60,8 +69,12 @@ function termFor(tokens, index) {
 	}
 	if (caption.key === unit.key)
 		return !touching && caption.isUnit && leadsFigures(tokens, index + 1) ? { caption } : { caption, unit };
-	if (caption.key === "identifier" && unit.word.length === 1) return { caption };
-	const unitWins = fits(figure, unit) && !isColon && !leadsFigures(tokens, index + 1) && (touching || !caption.isUnit);
+	if (caption.key === "identifier" && unit.word.length === 1 && unit.key !== "voltage") return { caption };
+	const unitWins =
+		fits(figure, unit) &&
+		!isColon &&
+		!leadsFigures(tokens, index + 1) &&
+		(touching || !caption.isUnit || caption.word.length === 1);
 	return unitWins ? { unit } : { caption };
 }
 

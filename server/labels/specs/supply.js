@@ -17,6 +17,19 @@ const RUNS = [
 const SHORT_RUN = new RegExp(String.raw`PH(?:ASE)?\.? ?[/-] ?HZ\W*${PHASE}[/-]${HERTZ}(?!\d)`);
 const SHORT_RUN_REVERSED = new RegExp(String.raw`HZ ?[/-] ?PH(?:ASE)?\W*${HERTZ}[/-]${PHASE}(?!\d)`);
 
+/** A motor's power in both of its units: "kW(HP) 7.5(10)". */
+const TWIN_POWER = /(KW|HP) ?\((?:KW|HP)[A-Z -]*\)[ :]*([\d.,/]+) ?\(([\d.,/]+)\)/;
+
+function twinPowerIn(text) {
+	const [, firstUnit, ...figures] = text.match(TWIN_POWER) ?? [];
+	if (!firstUnit) return [];
+	const [kilowatts, horsepower] = firstUnit === "KW" ? figures : figures.toReversed();
+	return [
+		{ key: "power", value: valueOf(kilowatts, { key: "power", unit: "kW" }) },
+		{ key: "hp", value: valueOf(horsepower, { key: "hp" }) },
+	].filter(({ value }) => value);
+}
+
 const PHASE_MARKS = [
 	[
 		"1",
@@ -24,7 +37,7 @@ const PHASE_MARKS = [
 	],
 	[
 		"3",
-		/THREE[ -]?PH|TRI(?:F|PH)AS|DREIPHAS|DREHSTROM|\b3\/?N?\/?PE|(?<![\dA-Z.,])3 ?(?:N ?)?(?:~(?!\d(?!\d\d))|X ?[2-6]\d\d(?!\d| ?MM)|-? ?MOT\b|N? ?AC ?\d{3})/,
+		/THREE[ -]?PH|TRI(?:F|PH)AS|DREIPHAS|^~ ?3(?![\d.,])|DREHSTROM|\b3\/?N?\/?PE|(?<![\dA-Z.,])3 ?(?:N ?)?(?:~(?!\d(?!\d\d))|X ?[2-6]\d\d(?!\d| ?MM)|-? ?MOT\b|N? ?AC ?\d{3})/,
 	],
 ];
 
@@ -37,6 +50,7 @@ export function supplyIn(text) {
 		...Object.entries(run ?? (text.match(SHORT_RUN) ?? text.match(SHORT_RUN_REVERSED))?.groups ?? {}).map(
 			([key, value]) => ({ key, value }),
 		),
+		...twinPowerIn(text),
 		...PHASE_MARKS.filter(([, mark]) => mark.test(text)).map(([value]) => ({ key: "phase", value })),
 	];
 }

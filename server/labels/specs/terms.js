@@ -9,12 +9,12 @@ const UNITS = [
 	],
 	["btu", String.raw`MBH|[KM]BTU(?:/?HR?)?`, "MBH"],
 	["btu", String.raw`B\.?T\.?U\.?S?(?: ?(?:/|PER)? ?(?:HOUR|HR?))?`],
-	["rpm", String.raw`R\.?P\.?M|(?:TR|[RU])/MIN|MIN ?-[1I]|/MIN`],
+	["rpm", String.raw`R\.?P\.?M|(?:TR|[RU]|(?<!\d)1)/MIN|MIN ?-[1I]|/MIN`],
 	["hp", String.raw`H\.?P|CV`],
 	["frequency", String.raw`HERTZ|HZ|CYCLES?|CYC?|CPS`],
 	["phase", String.raw`PHASES?|PHASEN|FASES?|PHS?|Ø`],
 	["voltage", String.raw`VOLTS?(?!A[GJ])(?:IOS)?(?: ?[AD]\.?C)?|V ?(?:[AD]\.?C|C\.?[AC])|[AD]C ?V|V`],
-	["amps", String.raw`AMP(?:ERES?|ERIOS|S)?(?!ACITY|ERA)|[FR]\.?L\.?A|M\.?C\.?A|A`],
+	["amps", String.raw`AMP(?:ERES?|ERIOS|S)?(?!ACITY|ERA)|[FR]\.?L\.?A|M\.?C\.?A|A(?!\.C|-[A-Z])`],
 	["amps", "MA", "mA"],
 	["power", String.raw`KILOWATTS?|KW`, "kW"],
 	["power", "KVA", "kVA"],
@@ -48,8 +48,11 @@ const CAPTIONS = [
 const NEIGHBOURS =
 	"MAX|MIN|RATED|TOTAL|INPUT|OUTPUT|VOLTS?|HZ|AMPS?|PHASE|PRESSURE|CAPACITY|TEST|WORKING|POWER|MOTOR|ONLY|FREQ|HEATING|COOLING|RATING";
 /** Words that are believed even inside a run of letters, though not the AMPS of "LAMPS". */
-const isDistinct = (word, letterBefore) =>
-	word.length >= 5 || /^BTU|^PSIG|^RPM/.test(word) || (word === "AMPS" && letterBefore !== "L");
+const isDistinct = (word, letterBefore = "") =>
+	word.length >= 5 ||
+	/^BTU|^PSIG|^RPM/.test(word) ||
+	(/^(?:HZ|KW(?!H)|MPA|PSI|VAC)/.test(word) && /\d/.test(letterBefore)) ||
+	(word === "AMPS" && letterBefore !== "L");
 
 const TERMS = [
 	...CAPTIONS.map(([key, pattern]) => ({ key, pattern, isUnit: false })),
