@@ -4,6 +4,7 @@
  */
 export const ERRORS = {
 	invalid_input: [400, "Some of the input is not valid"],
+	nothing_to_change: [400, "The request names no field that can be changed"],
 	not_signed_in: [401, "Sign in to continue"],
 	not_allowed: [403, "Not allowed"],
 	not_found: [404, "Not found"],

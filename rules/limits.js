@@ -12,4 +12,5 @@ export const LIMITS = {
 	passwordMin: 8,
 	passwordMax: 200,
 	pageSize: 200,
+	idempotencyKey: 200,
 };

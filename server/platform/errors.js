@@ -1,4 +1,5 @@
 import { ERRORS } from "../../rules/errors.js";
+import { FIELD_ERRORS } from "../../rules/fields.js";
 
 /** A refusal that the caller is meant to see. `details` joins `code` and `message` in the reply. */
 export class AppError extends Error {
@@ -11,3 +12,14 @@ export class AppError extends Error {
 		this.details = details;
 	}
 }
+
+/** `invalid_input` for a list of `{ field, code, limit }`, with a message that names each cause. */
+export function invalidInput(fields) {
+	const causes = fields.map(
+		({ field, code, limit }) => `${field || "The input"} ${FIELD_ERRORS[code].replace("{limit}", limit)}`,
+	);
+	return new AppError("invalid_input", { message: causes.join("; "), fields });
+}
+
+/** Something that the operator must put right. The command prints its message with no stack trace. */
+export class SetupError extends Error {}

@@ -48,5 +48,7 @@ async function openHeic(bytes) {
 /** A JPEG no larger than `edge` on either side. It keeps no metadata, so no location. */
 export async function shrinkToJpeg(bytes, edge) {
 	const image = await openImage(bytes);
-	return decoding(image.resize(edge, edge, { fit: "inside", withoutEnlargement: true }).jpeg({ quality: 85 }).toBuffer());
+	return decoding(
+		image.resize(edge, edge, { fit: "inside", withoutEnlargement: true }).jpeg({ quality: 85 }).toBuffer(),
+	);
 }

@@ -1,0 +1,51 @@
+import { z } from "zod";
+import { assetFields, newAssetSchema } from "../../../rules/assets.js";
+import { id, optionalText } from "../../../rules/fields.js";
+import { updateRow } from "../../platform/database/statements.js";
+import { idParams, listOf, propertyPageQuery, timestamp } from "../../platform/http/schemas.js";
+import { createAsset, listAssets, loadAsset } from "./queries.js";
+
+const Asset = z.object({
+	id,
+	property_id: id,
+	name: z.string(),
+	manufacturer: z.string().nullable(),
+	model: z.string().nullable(),
+	serial: z.string().nullable(),
+	specs: z.record(z.string(), z.string()),
+	location: z.string().nullable(),
+	hour_meter: z.number().nullable(),
+	hour_meter_at: timestamp.nullable(),
+	scan_confidence: z.number().nullable(),
+	created_at: timestamp,
+	photo_ids: z.array(id),
+});
+
+export async function assetRoutes(app) {
+	app.get("/assets", {
+		schema: {
+			summary: "List or search assets",
+			querystring: propertyPageQuery.extend({ q: optionalText(), serial: optionalText() }),
+			response: { 200: listOf(Asset) },
+		},
+		handler: (request) => request.read((tx) => listAssets(tx, request.query)),
+	});
+
+	app.post("/assets", {
+		schema: { summary: "Add an asset", body: newAssetSchema, response: { 201: Asset } },
+		handler(request, reply) {
+			reply.code(201);
+			return request.write((tx) => createAsset(tx, request.body), loadAsset);
+		},
+	});
+
+	app.get("/assets/:id", {
+		schema: { summary: "One asset", params: idParams, response: { 200: Asset } },
+		handler: (request) => request.read((tx) => loadAsset(tx, request.params.id)),
+	});
+
+	app.patch("/assets/:id", {
+		schema: { summary: "Edit an asset", params: idParams, body: assetFields.partial(), response: { 200: Asset } },
+		handler: (request) => request.write((tx) => updateRow(tx, "assets", request.params.id, request.body), loadAsset),
+	});
+}

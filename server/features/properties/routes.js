@@ -1,0 +1,55 @@
+import sql from "sql-template-tag";
+import { z } from "zod";
+import { LANGUAGES, propertySchema } from "../../../rules/accounts.js";
+import { id } from "../../../rules/fields.js";
+import { insertRow, updateRow } from "../../platform/database/statements.js";
+import { idParams, listOf, wholeList } from "../../platform/http/schemas.js";
+import { administeredOrganisation } from "../accounts/queries.js";
+
+const Property = z.object({
+	id,
+	org_id: id,
+	name: z.string(),
+	time_zone: z.string(),
+	default_language: z.enum(LANGUAGES),
+});
+
+const TIME_ZONES = [...new Set([...Intl.supportedValuesOf("timeZone"), "UTC"])];
+
+const loadProperty = (tx, propertyId) => tx.one(sql`select * from properties where id = ${propertyId}`);
+
+async function createProperty(tx, fields) {
+	return insertRow(tx, "properties", { ...fields, org_id: await administeredOrganisation(tx, fields.org_id) });
+}
+
+export async function propertyRoutes(app) {
+	app.get("/properties", {
+		schema: { summary: "The properties that the user can open", response: { 200: listOf(Property) } },
+		handler: (request) =>
+			request.read((tx) => tx.rows("select * from properties order by natural_order(name), id")).then(wholeList),
+	});
+
+	app.post("/properties", {
+		schema: { summary: "Create a property", body: propertySchema, response: { 201: Property } },
+		handler(request, reply) {
+			reply.code(201);
+			return request.write((tx) => createProperty(tx, request.body), loadProperty);
+		},
+	});
+
+	app.patch("/properties/:id", {
+		schema: {
+			summary: "Change a property",
+			params: idParams,
+			body: propertySchema.omit({ org_id: true }).partial(),
+			response: { 200: Property },
+		},
+		handler: (request) =>
+			request.write((tx) => updateRow(tx, "properties", request.params.id, request.body), loadProperty),
+	});
+
+	app.get("/time-zones", {
+		schema: { summary: "The time zones that a property can have", response: { 200: listOf(z.string()) } },
+		handler: () => wholeList(TIME_ZONES),
+	});
+}

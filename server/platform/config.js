@@ -1,0 +1,35 @@
+import { resolve } from "node:path";
+import envPaths from "env-paths";
+import { z } from "zod";
+import { SetupError } from "./errors.js";
+
+const settings = z.object({
+	HOST: z.string().default("127.0.0.1"),
+	PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+	PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+	TRUST_PROXY: z.string().optional(),
+	DATA_DIR: z.string().default(envPaths("hotel-ops", { suffix: "" }).data),
+	DATABASE_URL: z.string().optional(),
+	LABEL_READER: z.enum(["stand-in", "failing"]).optional(),
+	LABEL_MODEL_DIR: z.string().optional(),
+	LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+});
+
+/** The server's settings, from environment variables. A blank variable counts as unset. */
+export function readConfig(env) {
+	const given = Object.entries(env).filter(([, value]) => value?.trim());
+	const { data, error } = settings.safeParse(Object.fromEntries(given));
+	if (error) throw new SetupError(error.issues.map(({ path, message }) => `${path[0]}: ${message}`).join("\n"));
+
+	return {
+		host: data.HOST,
+		port: data.PORT,
+		publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ""),
+		trustProxy: data.TRUST_PROXY,
+		dataDir: data.DATA_DIR === "memory" ? null : resolve(data.DATA_DIR),
+		databaseUrl: data.DATABASE_URL,
+		labelReader: data.LABEL_READER,
+		labelModelDir: data.LABEL_MODEL_DIR,
+		logLevel: data.LOG_LEVEL,
+	};
+}

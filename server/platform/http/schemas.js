@@ -1,0 +1,26 @@
+/** Pieces that the routes' schemas share. */
+import { z } from "zod";
+import { id, text } from "../../../rules/fields.js";
+import { LIMITS } from "../../../rules/limits.js";
+
+export const idParams = z.object({ id });
+
+export const pageQuery = z.object({
+	// A larger page is cut to the limit, not refused: its `next_cursor` leads to the rest.
+	limit: z.coerce
+		.number()
+		.int()
+		.min(1)
+		.default(50)
+		.transform((limit) => Math.min(limit, LIMITS.pageSize)),
+	cursor: text(2000).optional(),
+});
+
+export const propertyPageQuery = pageQuery.extend({ property_id: id.optional() });
+
+export const timestamp = z.string().meta({ format: "date-time" });
+
+export const listOf = (item) => z.object({ items: z.array(item), next_cursor: z.string().nullable() });
+
+/** A list that always fits one page. */
+export const wholeList = (items) => ({ items, next_cursor: null });
