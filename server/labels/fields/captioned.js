@@ -1,8 +1,9 @@
 import { WEAK } from "./captions.js";
 import { placesFor, rowSlope } from "./layout.js";
-import { shapeScore, valueIn } from "./shape.js";
+import { isLikelyDecoy, shapeScore, valueIn } from "./shape.js";
 import { hasDigit, squash } from "./text.js";
 
+const IN_ROW = ["inline", "beside"];
 const PLACE_WEIGHTS = { inline: 1, beside: 0.97, under: 0.93, above: 0.62, askew: 0.62 };
 const CAPTIONS_UNDER_VALUES = { ...PLACE_WEIGHTS, under: 0.62, above: 0.9 };
 
@@ -26,7 +27,15 @@ function linkOf(caption, { piece, place, fit }, weights) {
 	const position = fit * weights[place];
 	if (caption.role === "other") return { caption, piece, place, score: position * (hasDigit(piece.text) ? 0.97 : 0.8) };
 	const value = valueIn(piece, caption.role);
-	return { caption, piece, place, value, score: position * shapeScore(value.text, caption.role) };
+	// A bare word under a caption is more often the next row's caption than a value.
+	const isStrayWord = !hasDigit(value.text) && !value.text.includes("-") && !IN_ROW.includes(place);
+	return {
+		caption,
+		piece,
+		place,
+		value,
+		score: position * shapeScore(value.text, caption.role) * (isStrayWord ? 0.7 : 1),
+	};
 }
 
 /**
@@ -55,7 +64,12 @@ function settle(links) {
 function strengthOf({ role, strength }, value, captions) {
 	if (strength >= WEAK) return strength;
 	const isOutranked = captions.some((other) => other.role === role && other.strength >= WEAK);
-	return strength * (isOutranked ? 0.75 : 1) * (squash(value.text).length < 5 ? 0.8 : 1);
+	return (
+		strength *
+		(isOutranked ? 0.75 : 1) *
+		(squash(value.text).length < 5 ? 0.8 : 1) *
+		(isLikelyDecoy(value.text) ? 0.5 : 1)
+	);
 }
 
 /**
@@ -81,10 +95,7 @@ export function findCaptioned(pieces) {
 			})),
 		claimed: new Set(
 			links
-				.filter(
-					({ caption, place, score }) =>
-						score > 0.7 && (caption.role !== "other" || ["inline", "beside"].includes(place)),
-				)
+				.filter(({ caption, place, score }) => score > 0.7 && (caption.role !== "other" || IN_ROW.includes(place)))
 				.map(({ piece }) => piece),
 		),
 	};

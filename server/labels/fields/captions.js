@@ -63,6 +63,8 @@ function standsAsCaption(text, start, end, entry, followsCaption) {
 	if (size >= 4 && (punctuated || isOwnWord)) return !/[a-z]{2}/.test(before + printed[0]);
 	if (size >= DISTINCTIVE + (isField ? 0 : 1)) return opens || isField || !/[A-Za-z]/.test(before);
 	if (/^[SMP]\/N/i.test(printed)) return opens || punctuated || breaksAt(text, end) || /\d/.test(before);
+	// Two bare letters within a line are more often a state or a word: "Minneapolis, MN 55440".
+	if (isField && /^[A-Z]{2}$/i.test(printed)) return punctuated ? opens : start === 0 && /^(\W|$)/.test(after);
 	if (!opens) return size >= 3 && /\d/.test(before) && (punctuated || (isField && /^(\.|\d{4})/.test(after)));
 	if (punctuated || /^($|[\s.,;(]|\/\s?[A-Za-z]{3})/.test(after)) return true;
 	// Touching its value: "TypUPS25", "SER4021", "VOLTS230".
@@ -142,7 +144,9 @@ function joined(text, previous, next) {
 	// A slash is often read as I or l.
 	if (!/^[\s./|()-]*[Il]?$/.test(between)) return null;
 	const isBareNumber = /^N[or°º]$/i.test(text.slice(next.start, next.end));
-	if (isBareNumber) return { ...previous, end: next.end };
+	// French has one word for both, so "SERIES / SÉRIE" is no serial.
+	const isSeries = /^series\s*\/\s*s[eé]rie$/i.test(text.slice(previous.start, next.end));
+	if (isBareNumber || isSeries) return { ...previous, end: next.end };
 	if (previous.role !== next.role || (previous.role === "other" && !between.includes("/"))) return null;
 	const opensValue = next.strength < WEAK && !between.includes("/") && /^\s?\d/.test(text.slice(next.end));
 	if (opensValue) return previous;

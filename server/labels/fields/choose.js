@@ -1,11 +1,12 @@
 import { barcodeFor, findInBarcodes } from "./barcodes.js";
 import { findCaptioned } from "./captioned.js";
+import { joinWords, splitColumns } from "./columns.js";
 import { findPieces } from "./pieces.js";
 import { foldLookalikes, squash } from "./text.js";
 import { findUncaptioned } from "./uncaptioned.js";
 
 /** Under this score a candidate would be a guess, and the field stays empty. */
-const WEAKEST = 0.34;
+const WEAKEST = 0.38;
 
 const identity = ({ value }) => foldLookalikes(squash(value.text));
 
@@ -26,10 +27,10 @@ function rank(candidates, barcodes) {
 
 /**
  * The candidates for `model` and `serial`, each best first: `[{ value: { text, box }, score, caption }]`.
- * `maker` is the maker found on the plate, if any.
+ * `hasCaptions` says that either is captioned, with a value or not. `maker` is the maker found on the plate, if any.
  */
 export function chooseFields({ lines, barcodes }, maker) {
-	const pieces = findPieces(lines);
+	const pieces = splitColumns(findPieces(joinWords(lines)));
 	const { candidates, claimed } = findCaptioned(pieces);
 	const free = pieces.filter((piece) => !piece.role && !claimed.has(piece));
 	const all = [...candidates, ...findUncaptioned(free, { barcodes, maker }), ...findInBarcodes(barcodes, pieces)];
@@ -42,5 +43,8 @@ export function chooseFields({ lines, barcodes }, maker) {
 	// One value cannot be both: it goes to the field that wants it more.
 	const without = (ranked, [taken]) =>
 		ranked.filter((candidate) => !taken || identity(candidate) !== identity(taken) || candidate.score > taken.score);
-	return { model: without(model, serial), serial: without(serial, model) };
+	const hasCaptions = pieces.some(
+		({ role, strength, line, end }) => role !== "other" && strength === 1 && /^\.?\s?:/.test(line.text.slice(end)),
+	);
+	return { model: without(model, serial), serial: without(serial, model), hasCaptions };
 }

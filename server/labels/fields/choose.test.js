@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { drawnPlate } from "../../testing/drawn-plate.js";
+import { drawnPlate, lineAt } from "../../testing/drawn-plate.js";
 import { chooseFields } from "./choose.js";
 
 function chosen(...rows) {
@@ -117,6 +117,26 @@ describe("rating plates", () => {
 			"LW8016ER",
 			"803TAXY01234",
 		],
+		[
+			"SERIES beside SERIAL, in French too",
+			["MODEL / MODELE 59SC5A060S17--14", "SERIES / SERIE 100200", "SERIAL / SERIE 1234A12345"],
+			"59SC5A060S17--14",
+			"1234A12345",
+		],
+		[
+			"one caption for two languages",
+			["MODEL NO. DE MODÈLE  WRS325FDAM04", "SERIAL NO. DE SÉRIE  HR12345678"],
+			"WRS325FDAM04",
+			"HR12345678",
+		],
+		["a tight table read as two lines", ["MODEL NO.  SERIAL NO.", "WTW5000DW1 C81234567"], "WTW5000DW1", "C81234567"],
+		["dropped spaces", ["SerialNo:MK36123456DashNo:394", "ModelNo:MI40T6FBN"], "MI40T6FBN", "MK36123456"],
+		[
+			"a compressor's model beside the unit's",
+			["COMPRESSOR MODEL ZR42K5-PFV", "MODEL GSX140361KA"],
+			"GSX140361KA",
+			null,
+		],
 		["damaged captions", ["ModeI: PTH153G", "SERNC 1807123456"], "PTH153G", "1807123456"],
 	]);
 });
@@ -138,6 +158,26 @@ describe("decoys", () => {
 			null,
 		],
 	]);
+});
+
+test("a value that was boxed word by word is whole", () => {
+	const { model } = chooseFields({ lines: [lineAt("Type UPS"), lineAt("25-40", 9)], barcodes: [] });
+	expect(model[0].value.text).toBe("UPS 25-40");
+});
+
+test("rows that slope keep their own values", () => {
+	const rows = [
+		["Typ", "GA 771"],
+		["Serien-Nr.", "76120069"],
+		["Bestell-Nr.", "40131313"],
+		["Spannung", "230 V"],
+	];
+	const lines = rows.flatMap(([caption, value], row) => [
+		lineAt(caption, 0, row),
+		lineAt(value, 20 + 6 * row, row - 0.6 - 0.2 * row),
+	]);
+	const { model, serial } = chooseFields({ lines, barcodes: [] });
+	expect([model[0].value.text, serial[0].value.text]).toEqual(["GA 771", "76120069"]);
 });
 
 test("any value is found as printed, whatever its caption and place", () => {

@@ -12,9 +12,9 @@ function along(points, x) {
 
 // Each curve turns one measure into the share of fields that it leaves right. docs/label-reader.md has the check.
 const BY_SCORE = [
-	[0.34, 0.4],
-	[0.55, 0.7],
-	[0.7, 0.88],
+	[0.38, 0.5],
+	[0.66, 0.78],
+	[0.72, 0.9],
 	[0.9, 0.99],
 ];
 const BY_MARGIN = [
@@ -36,7 +36,11 @@ const BY_WEAKEST_CHARACTER = [
 const WHEN_SUSPECT = 0.6;
 
 /** The chance that a field is right: that the right text was chosen, and that it was then read right. */
-export function fieldConfidence([chosen, runnerUp], reading) {
+export function fieldConfidence([chosen, ...others], reading) {
+	// "RF28HMEDBSR/AA" beside "RF28HMEDBSR" is the same model with its variant, and no rival.
+	const isVariant = ({ value }) =>
+		value.text.startsWith(chosen.value.text) && /^[/.-]/.test(value.text.slice(chosen.value.text.length));
+	const runnerUp = others.find((other) => !isVariant(other));
 	const choice = along(BY_SCORE, chosen.score) * along(BY_MARGIN, chosen.score - (runnerUp?.score ?? 0));
 	if (reading.byBarcode) return choice;
 	return (

@@ -1,9 +1,9 @@
 import { hasDigit } from "./text.js";
 
-const right = (box) => box.x + box.width;
-const bottom = (box) => box.y + box.height;
-const middleX = (box) => box.x + box.width / 2;
-const middleY = (box) => box.y + box.height / 2;
+export const right = (box) => box.x + box.width;
+export const bottom = (box) => box.y + box.height;
+export const middleX = (box) => box.x + box.width / 2;
+export const middleY = (box) => box.y + box.height / 2;
 
 /** 1 up to `near`, falling evenly to 0 at `far`. */
 const fade = (amount, near, far) => Math.max(0, Math.min(1, (far - amount) / (far - near)));

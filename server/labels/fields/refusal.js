@@ -12,7 +12,7 @@ export function isLabel({ candidates, maker, specs, barcodes }) {
 		chosen.length +
 		Math.min(2, ratings) +
 		Number(maker?.confidence >= SURE) +
-		Number(barcodes.length > 0 && chosen.length > 0);
+		Number(candidates.hasCaptions || (barcodes.length > 0 && chosen.length > 0));
 	return signs >= 2;
 }
 

@@ -70,13 +70,16 @@ export async function settleValue(page, { field, value }) {
 	const rereads = await page.reread(value.box);
 	const readings = [readingOf(value), ...rereads.map((reread) => valueInReread(reread, value, field))];
 	const best = vote(readings);
+	// A short word after a whole serial may be its last part, or the next cell of the row.
+	const withoutTail = field === "serial" ? best.text.match(/^\S{8,}(?=\s\S{1,4}$)/) : null;
+	const others = [code?.text, withoutTail?.[0]].filter(Boolean);
 	const agreeing = readings.filter(({ text }) => squash(text) === squash(best.text));
 	return {
 		text: best.text,
-		spellings: [...(code ? [code] : []), ...readings].map(({ text }) => text).concat(respellings(best)),
+		spellings: [...others, ...readings.map(({ text }) => text), ...respellings(best)],
 		byBarcode: false,
 		agreement: agreeing.length / readings.length,
 		weakestCharacter: agreeing.reduce((sum, reading) => sum + weakestIn(reading), 0) / agreeing.length,
-		isSuspect: Boolean(code) || suspectPlaces(best.text).length > 0,
+		isSuspect: others.length > 0 || suspectPlaces(best.text).length > 0,
 	};
 }

@@ -16,7 +16,8 @@ const DECOYS = [
 	/^(?:ANSI?|CSA|CAN\/|UL|IEC|ISO|DIN|EN|BS|NSF|ASME|ASHRAE|AHRI|NFPA|NOM|VDE|CFR|ICES|NMB)[\s/-]*(?:STD|EN)?[\s.]*[A-Z]?\d/i,
 	/Z21\.|C22\.2|21CFR|^CE[\s-]?0\d{3}/i,
 	/^IP\s?[X\d]\d$/i,
-	/^R-?\d{2,4}[A-Z]{0,2}$/i,
+	/^F?\s?1\.\d\d?$/,
+	/^(?:R|HFC|HCFC)-?(?:12|22|32|134A|290|4[01]\d[A-C]|454B|600A)$/i,
 	/^(?:[\dA-F]{2}[:-]){5}[\dA-F]{2}$/i,
 	/^(?:\d{1,3}\.){3}\d{1,3}$/,
 	/^(?:1[\s.-])?\(?\d{3}\)?[\s.-]\d{3}[.-]\d{4}$/,
@@ -29,6 +30,8 @@ const LIKELY_DECOYS = [
 	/^(?:CSA|UL)?\s?(?:E|SA|MH|LR|MP)\s?\d{4,6}\b|PAT\.|\b(?:Ltd|Inc|Corp|GmbH)/,
 	/\b[A-Z]{2}[,.\s]*\d{5}(?:-\d{4})?$(?<=[a-zA-Z][,.\s]+[A-Z]{2}[,.\s]*\d{5}(?:-\d{4})?)/,
 	/^[A-Z]\d[A-Z]\s?\d[A-Z]\d$/,
+	// The gas category and flue types of European boilers, printed after "Cat." and "Type".
+	/^[I1l]{1,3}\s?[23][HEPBL]|^[BC]\s?\d[1-3][xXP]?(?:\(|[,/\s-]+[BC]\d|$)/,
 	/^[A-Z]{1,2}-\d{5}(?:\s?[A-Z][a-z]|$)/,
 	/\d\s?(?:HZ|VAC|VDC|BTU|PSI|RPM|KW\b|KWH|M3|°C)/i,
 	/^[\d.,/-]+\s?V\W/i,
@@ -49,6 +52,9 @@ function continues(field, taken, word, rest) {
 	return !(isWord && hasDigit(taken) && squash(taken).length >= 5);
 }
 
+/** A word that touches the end of a code, where OCR dropped the space. */
+const TOUCHING_WORD = /(?<=[A-Z\d-]{5}\d[A-Z]{0,3})[A-Z][a-z]{3}.*/;
+
 /** The part of a piece that is a value of `field`: its first words, up to a rating, a date or prose. */
 export function valueIn(piece, field) {
 	let end = 0;
@@ -56,15 +62,20 @@ export function valueIn(piece, field) {
 		if (end && !continues(field, piece.text.slice(0, end), word, piece.text.slice(index))) break;
 		end = index + word.length;
 	}
-	const { length } = piece.text.slice(0, end).replace(/[^\p{L}\d+)]+$/u, "");
+	const { length } = piece.text
+		.slice(0, end)
+		.replace(TOUCHING_WORD, "")
+		.replace(/[^\p{L}\d+)]+$/u, "");
 	return slice(piece.line, piece.start, piece.start + length);
 }
+
+const PROSE = /^(?:and|are|has|was|for|the|with|when|shown|numbers?|compl\w+|is|of|or)\b/i;
 
 function modelShape(text, size, digits) {
 	const words = countOf(text, /\S+/g);
 	if (size < 2 || size > 32 || words > 5) return 0;
 	if (digits === 0 && /^[A-Z]+-[A-Z-]+$/.test(text)) return 0.7;
-	if (digits === 0) return size >= 3 && words <= 3 ? 0.5 : 0.1;
+	if (digits === 0) return size >= 3 && size <= 22 && words <= 3 && !PROSE.test(text) ? 0.5 : 0.1;
 	if (size === 2) return digits === 1 ? 0.6 : 0.4;
 	if (digits === size) return size === 3 || size > 12 ? 0.7 : 0.85;
 	if (/[a-z]{4,}.*\s.*[a-z]{4,}/.test(text)) return 0.75;
@@ -74,7 +85,8 @@ function modelShape(text, size, digits) {
 function serialShape(text, size, digits) {
 	if (size < 4 || size > 32 || digits < 2) return 0;
 	if (/[a-z]{4,}|[:：]/.test(text)) return 0.3;
-	if (size < 6) return digits >= size - 1 ? 0.7 : 0.45;
+	if (/^\d{5}$/.test(text)) return 0.8;
+	if (size < 6) return digits >= size - 1 ? 0.66 : 0.45;
 	return digits / size >= 0.3 ? 1 : 0.75;
 }
 

@@ -11,9 +11,10 @@ function codeIn(piece, field) {
 	if (first < 0) return null;
 	const startsWithFigures = /^\d/.test(words[first][0]);
 	if (first > 0 && startsWithFigures && (field === "model" || words[first - 1][0].length <= 3)) first -= 1;
+	while (field === "model" && first > 0 && startsWithFigures && /^[A-Z]{2,3}$/.test(words[first - 1][0])) first -= 1;
 	const { 0: word, index } = words[first];
-	const touchingName = word.match(/^[A-Z][a-z]{3,}(?=[A-Z]+-?\d)/)?.[0] ?? "";
-	return valueIn(slice(piece.line, piece.start + index + touchingName.length, piece.end), field);
+	const touching = word.match(/^(?:[A-Z][a-z]{3,}(?=[A-Z]+-?\d)|SN(?=\w{7}))/)?.[0] ?? "";
+	return valueIn(slice(piece.line, piece.start + index + touching.length, piece.end), field);
 }
 
 function modelLikeness(text) {
@@ -21,7 +22,7 @@ function modelLikeness(text) {
 	const digits = countOf(text, /\d/g);
 	if (length < 4 || length > 24 || digits === length || /[,:=%°]/.test(text)) return 0;
 	if (/\d{8}/.test(text)) return 0.3;
-	if (/[a-z]{3}/.test(text) || countOf(text, /\S+/g) > 2) return 0.8;
+	if (/[a-z]{3}/.test(text) || countOf(text, /\S+/g) > 2) return 0.85;
 	return (/^\d?[A-Z]/.test(text) ? 0.9 : 0.75) + (/[A-Z\d]-[A-Z\d]/.test(text) ? 0.1 : 0) - (length < 5 ? 0.15 : 0);
 }
 
