@@ -1,6 +1,6 @@
 import { distance } from "fastest-levenshtein";
 import { SPELLINGS } from "./brands.js";
-import { isCommon, LEGAL_FORMS, TRADE_WORDS } from "./vocabulary.js";
+import { isCommon, LEGAL_FORMS, resemblesCommon, TRADE_WORDS } from "./vocabulary.js";
 import { keyOf, wordsOf } from "./words.js";
 
 const BY_KEY = new Map(SPELLINGS.map((spelling) => [spelling.key, spelling]));
@@ -100,7 +100,7 @@ export function nearestSpelling(key, { leastLoose = 4, mostEdits = 2 } = {}) {
 		const edits = distance(spelling.key, key);
 		if (edits <= allowed && (!best || edits < best.edits)) best = { spelling, edits, read: key };
 	}
-	return best;
+	return best && !resemblesCommon(key, best.edits) ? best : null;
 }
 
 /** A misread name counts only at the start of a line, where logos and company names stand. */

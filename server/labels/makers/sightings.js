@@ -6,6 +6,8 @@ import { keyOf, withoutTown, wordsOf } from "./words.js";
 /** How often one sighting alone names the maker, by its role in the line. A logo's pair is for small and large type. */
 const WEIGHTS = {
 	distinct: { logo: [0.92, 0.98], company: 0.95, web: 0.92, heading: 0.9, mention: 0.85, owner: 0.6, part: 0.45 },
+	// Garbled small print spells four-letter names by chance.
+	short: { logo: [0.85, 0.98], company: 0.95, web: 0.92, heading: 0.82, mention: 0.55, owner: 0.5 },
 	ordinary: { logo: [0.6, 0.93], company: 0.92, web: 0.9, owner: 0.4 },
 	misread: { logo: [0.5, 0.88], company: 0.88, web: 0.8, heading: 0.35 },
 	// One edit turns many a short word into a brand.
@@ -26,7 +28,7 @@ function weigh(kind, role, size) {
 }
 
 function kindOf({ spelling: { key, ordinary }, edits }) {
-	if (edits === 0) return ordinary ? "ordinary" : "distinct";
+	if (edits === 0) return ordinary ? "ordinary" : key.length > 4 ? "distinct" : "short";
 	return ordinary || key.length / edits < LETTERS_PER_EDIT ? "misreadShort" : "misread";
 }
 

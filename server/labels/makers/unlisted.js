@@ -23,7 +23,8 @@ const isName = (name) =>
 	!wordsOf(name).every(isCommon);
 
 /** Sentences mention companies too: "call the gas company". A name has a capital in its last word. */
-const isProse = (name) => /\s\p{Ll}{3,}$/u.test(name) || /\b(?:the|your|this|call|contact)\b/i.test(name);
+const isProse = (name) =>
+	/^\p{Ll}{1,3}$/u.test(name) || /\s\p{Ll}{3,}$/u.test(name) || /\b(?:the|your|this|call|contact)\b/i.test(name);
 
 function companyIn(text) {
 	const captioned = text.match(MAKER_CAPTION)?.[1];

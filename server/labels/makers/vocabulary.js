@@ -36,15 +36,17 @@ const PLATE_WORDS = list(`
 	quality control passed pass professional classic plus pro ultra super smart eco digital performance platinum
 	reset open close start stop switch adapter switching router modem network wireless gateway module laser meter
 	fiber fibre optical ethernet port usb lan wan mac ssid password key version scan here home system alarm status
-	wiring warming warranty diagram vessel square generic minor classes tenant espresso simplex duplex construction
+	wiring waring warming warranty diagram vessel square generic minor classes tenant espresso simplex duplex construction
 	compliant certification conforms efficacy drain filter valve relief ground earth front rear top bottom side
+	spec cat catalog qc line panel lot batch ref rev encl des nom eff dom mfd fla rla lra cap press temp rise
 	china usa mexico canada germany italy france spain japan korea thailand taiwan turkey poland brazil vietnam india
 	american general national united states universal year years warranty property hotel asset tag inspected tel fax
 	de del la el le les en et y du des para pour por par con avec und fur mit der die das
 	modelo serie numero tipo hecho fabricado advertencia peligro precaucion calentador agua caldera bomba lavadora
 	secadora aire acondicionado refrigerador horno tension potencia corriente frecuencia presion capacidad fecha
 	modele fabrique avertissement chauffe eau chaudiere pompe moteur climatiseur puissance pression lave linge gaz
-	modell typ serien seriennummer achtung warnung pumpe kessel heizkessel leistung spannung baujahr hergestellt`);
+	modell typ serien seriennummer achtung warnung pumpe kessel heizkessel leistung spannung baujahr hergestellt
+	gewicht drehzahl frequenz phasen nenn strom inhalt druck poids peso fases intensite frequence capacite`);
 
 const COMMON = new Set([...LEGAL_FORMS, ...TRADE_WORDS, ...CERTIFIERS, ...PLATE_WORDS].map(keyOf));
 const LONG_COMMON = [...COMMON].filter((word) => word.length >= 5);
@@ -67,5 +69,5 @@ export function isCommon(key) {
 }
 
 /** As `isCommon`, allowing for a misread letter. */
-export const resemblesCommon = (key) =>
-	isCommon(key) || (key.length >= 4 && LONG_COMMON.some((word) => distance(word, key) <= (key.length >= 8 ? 2 : 1)));
+export const resemblesCommon = (key, edits = key.length >= 8 ? 2 : 1) =>
+	isCommon(key) || (key.length >= 4 && LONG_COMMON.some((word) => distance(word, key) <= edits));

@@ -1,3 +1,5 @@
+import { distance } from "fastest-levenshtein";
+
 const SIGNS = { "∼": "~", "〜": "~", "˜": "~", "–": "-", "—": "-", "×": "X", Φ: "Ø", "∅": "Ø", "⌀": "Ø", 中: "Ø" };
 
 function foldCharacter(character) {
@@ -8,6 +10,17 @@ function foldCharacter(character) {
 
 const blank = (text) => " ".repeat(text.length);
 const asDigits = (text) => text.replace(/O/g, "0").replace(/[IL]/g, "1").replace(/S/g, "5");
+
+const KEYWORDS = `VOLTS VOLTAGE HERTZ PHASE FREQUENCY CURRENT WATTS PRESSURE WORKING CAPACITY INPUT OUTPUT BREAKER
+	REFRIGERANT MANUFACTURED TENSION CORRIENTE FRECUENCIA BAUJAHR`.split(/\s+/);
+
+/** A caption with one letter misread. Its first letter must hold, so that BOLTS stays, unless that is an I read as L. */
+function mendKeyword(word) {
+	const opening = word[0] === "L" ? "I" : word[0];
+	const isMeant = (keyword) =>
+		keyword[0] === opening && keyword.length === word.length && distance(keyword, word) === 1;
+	return KEYWORDS.find(isMeant) ?? word;
+}
 
 const REPAIRS = [
 	// Dot leaders, and a decimal point read twice.
@@ -20,10 +33,11 @@ const REPAIRS = [
 	[/(?<![A-Z\d])(?:I(?=[\d.,]\d+ ?(?:V|W|A|PSI|RPM)|\s?PH)|O(?=[.,]\d)|S[O0](?=(?:\/60)? ?HZ))/g, asDigits],
 	[/(?<=\bPH(?:ASE)?[ :.]{1,2})[IL](?![A-Z\d])/g, asDigits],
 	// Letters read as digits in a unit or caption: V0LTS, 60H2, PS1.
-	[/(?<=V)0(?=LT)|(?<=[A-Z]{2})0(?=[A-Z]{2})/g, () => "O"],
+	[/(?<=V)0(?=LT)|(?<=DATE ?)0(?=F)|(?<=[A-Z]{2})0(?=[A-Z]{2})/g, () => "O"],
 	[/8(?=TU)/g, () => "B"],
 	[/(?<=[56]0 ?H)[27](?!\d)/g, () => "Z"],
 	[/(?<=(?<![A-Z])PS)[1L](?!\d)/g, () => "I"],
+	[/[A-Z]{5,}/g, mendKeyword],
 	// A pair's first unit, and star or delta marks, so that 120V/240V and 230D/400Y are each one figure.
 	[/(?<=\d ?)(VAC|V|A|HZ|KW|W)(?=~? ?[/-] ?\d[\d.,]* ?\1(?:AC)?(?![A-Z]))~?/g, blank],
 	[/(?<=\d\d[05] ?)V ?[/-] ?[124]\d[08](?![\d.,/]| ?[A-Z])/g, (text) => `${text.slice(1)}V`],

@@ -1,4 +1,4 @@
-import { middleOf } from "./cells.js";
+import { dropOf } from "./cells.js";
 import { standsAlone } from "./rows.js";
 import { valueOf } from "./values.js";
 
@@ -8,21 +8,24 @@ const REACH_UP = 2.2;
 /** A header is a few words, not a sentence. */
 const MOST_OTHER_LETTERS = 32;
 
+const isBracketed = ({ cell, start, end }) =>
+	/[([]/.test(cell.text[start - 1] ?? "") || /[)\]]/.test(cell.text[end] ?? "");
+
 /** The stretch that a header covers: its whole cell, unless it shares that with other headers. */
 function extentOf(term) {
 	const { cell } = term;
 	const alone = cell.tokens.every(({ key }) => key === term.key);
-	return alone ? { left: cell.x, right: cell.x + cell.width } : term;
+	if (alone) return { left: cell.x, right: cell.x + cell.width };
+	// A unit in brackets ends its header: "Current (A) Power (W)".
+	const previous = cell.tokens.findLast(({ key, end }) => key !== term.key && end <= term.start);
+	return isBracketed(term) ? { left: previous ? previous.right + cell.height : cell.x, right: term.right } : term;
 }
 
 function isHeader(term) {
 	if (!term.key || term.taken || term.cell.sideways || !standsAlone(term)) return false;
 	const termLetters = term.cell.tokens.reduce((sum, { word }) => sum + (word?.length ?? 0), 0);
 	const otherLetters = term.cell.text.replace(/[^A-Z]/g, "").length - termLetters;
-	const isBareLetter =
-		term.word.length === 1 &&
-		!/^[([]/.test(term.cell.text.slice(term.start - 1)) &&
-		!/^[)\]]/.test(term.cell.text.slice(term.end));
+	const isBareLetter = term.word.length === 1 && !isBracketed(term);
 	return otherLetters <= (isBareLetter ? 4 : MOST_OTHER_LETTERS);
 }
 
@@ -36,7 +39,7 @@ function nextInColumn(term, figures, direction) {
 	const slack = term.cell.height * 0.6;
 	const links = figures.flatMap((figure) => {
 		const height = Math.max(term.cell.height, figure.cell.height);
-		const drop = (direction * (middleOf(figure.cell) - middleOf(term.cell))) / height;
+		const drop = direction * dropOf(term.cell, figure.cell);
 		if (drop < 0.5 || drop > (direction > 0 ? REACH_DOWN : REACH_UP)) return [];
 		if (figure.left > right + slack || figure.right < left - slack) return [];
 		const drift =
@@ -64,11 +67,13 @@ function linksOf(headers, figures) {
 
 /** Gives figures that their row left unexplained the `term` that heads their column, or the unit under them. */
 export function pairDownColumns(rows) {
-	const figures = rows.flat().flatMap((cell) => (cell.sideways ? [] : cell.tokens.filter(({ printed }) => printed)));
+	const figures = rows.flat().flatMap((cell) => (cell.sideways ? [] : cell.figures));
 	for (const row of rows) {
 		const headers = row.flatMap((cell) => cell.tokens).filter(isHeader);
 		for (const { term, figure } of linksOf(headers, figures).sort((a, b) => a.drift - b.drift)) {
-			if (!figure.term) Object.assign(figure, { term, header: term });
+			if (figure.term) continue;
+			term.taken = true;
+			Object.assign(figure, { term, header: term });
 		}
 	}
 }

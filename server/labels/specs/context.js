@@ -1,17 +1,16 @@
-import { middleOf, spanOf } from "./cells.js";
+import { dropOf, spanOf } from "./cells.js";
 
 const letters = (text) => text.replace(/[^A-Z]/g, "");
 const endOf = (figure) => (figure.unitAfter?.cell === figure.cell ? figure.unitAfter.end : figure.end);
-const figuresOf = (cell) => cell.tokens.filter(({ printed }) => printed);
+const isSentence = (cell) => cell.text.length > 36 && cell.tokens.length < 2;
+
+const TWO_HEADINGS = /MIN.*MAX|MAX.*MIN|TEST.*WORK|WORK.*TEST|INPUT.*OUTPUT/;
+const isOneHeading = ({ text, tokens }) =>
+	text.length <= 28 && new Set(tokens.map(({ key }) => key)).size <= 1 && !TWO_HEADINGS.test(text);
 
 /** The words of a cell that stand over a stretch of the page; all of them when the cell is a single heading. */
 function wordsOver(cell, { left, right }) {
-	if (
-		cell.text.length <= 28 &&
-		new Set(cell.tokens.map(({ key }) => key)).size <= 1 &&
-		!/MIN.*MAX|MAX.*MIN|TEST.*WORK|WORK.*TEST|INPUT.*OUTPUT/.test(cell.text)
-	)
-		return cell.text;
+	if (isOneHeading(cell)) return cell.text;
 	const near = [...cell.text.matchAll(/\S+/g)].filter(({ 0: word, index }) => {
 		const span = spanOf(cell, index, index + word.length);
 		return span.left < right + cell.height && span.right > left - cell.height;
@@ -21,18 +20,18 @@ function wordsOver(cell, { left, right }) {
 
 /** The heading stacked over a token, up to `depth` lines of it. */
 function headingOver(token, cells, depth) {
-	const rise = (cell) => (middleOf(token.cell) - middleOf(cell)) / Math.max(cell.height, token.cell.height);
+	const rise = (cell) => dropOf(cell, token.cell);
 	const [above] = cells
 		.filter((cell) => rise(cell) > 0.5 && rise(cell) < 2.2 && cell.x < token.right && cell.x + cell.width > token.left)
 		.sort((a, b) => rise(a) - rise(b));
-	if (!above || above.hasFigures || depth === 0) return "";
+	if (!above || above.hasFigures || isSentence(above) || depth === 0) return "";
 	return `${headingOver({ ...token, cell: above }, cells, depth - 1)} ${wordsOver(above, token)}`;
 }
 
 /** The words that lead up to a figure, reaching into the cell before when the figure opens its own. */
 function leadOf(figure, row) {
 	const { cell } = figure;
-	const previous = figuresOf(cell).findLast(({ start }) => start < figure.start);
+	const previous = cell.figures.findLast(({ start }) => start < figure.start);
 	if (previous) {
 		const own = cell.text.slice(endOf(previous), figure.start);
 		// "OUTPUT 12V 2A" and "TEST 300 PSI (2068 kPa)" qualify both of their figures.
@@ -47,20 +46,20 @@ function leadOf(figure, row) {
 
 /** Whether a cell puts its words after its figures, as "300 PSI TEST 150 PSI WORKING" does. */
 function wordsTrail(cell) {
-	const figures = figuresOf(cell);
+	const { figures } = cell;
 	return !letters(cell.text.slice(0, figures[0].start)) && letters(cell.text.slice(endOf(figures.at(-1)))).length > 2;
 }
 
 /** The letters of the words that qualify a paired figure: "MAXFUSEAMPS", "TESTPRESSUREPSI". */
 export function contextOf(figure, row, cells) {
 	const { cell, header, term } = figure;
-	const next = figuresOf(cell).find(({ start }) => start > figure.start);
+	const next = cell.figures.find(({ start }) => start > figure.start);
 	const trails = wordsTrail(cell);
-	const lead = trails && figure !== figuresOf(cell)[0] ? "" : leadOf(figure, row);
+	const lead = trails && figure !== cell.figures[0] ? "" : leadOf(figure, row);
 	const tail = trails || !next ? cell.text.slice(endOf(figure), next?.start) : "";
 	const own = `${lead} ${tail}`;
 	let heading = "";
 	if (header) heading = `${headingOver(header, cells, 2)} ${wordsOver(header.cell, header)}`;
-	else if (letters(own).length < 3) heading = headingOver(figure, cells, 2);
+	else if (letters(own).length < 3 && cell.figures.length === 1) heading = headingOver(figure, cells, 2);
 	return letters(`${heading} ${own} ${term?.word ?? ""}`);
 }

@@ -5,7 +5,7 @@ import { contextOf } from "./context.js";
 import { manufacturedIn } from "./manufactured.js";
 import { rankOf } from "./ranks.js";
 import { refrigerantIn } from "./refrigerant.js";
-import { pairAlongRow } from "./rows.js";
+import { pairAlongRow, pairOffRow } from "./rows.js";
 import { supplyIn } from "./supply.js";
 import { valueOf } from "./values.js";
 
@@ -41,6 +41,7 @@ export function readSpecs(lines) {
 	const rows = toRows(cells);
 	rows.forEach(pairAlongRow);
 	pairDownColumns(rows);
+	pairOffRow(cells);
 	const readings = rows.flatMap((row) => row.flatMap((cell) => readingsOf(cell, row, cells)));
 	const named = { refrigerant: refrigerantIn(cells.map(({ text }) => text)), manufactured: manufacturedIn(rows) };
 	const entries = SPEC_KEYS.map((key) => [key, named[key] ?? bestValue(key, readings)]);

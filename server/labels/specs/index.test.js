@@ -20,6 +20,8 @@ describe("notations", () => {
 		["120 VOLTS 60 CYCLES SINGLE PHASE", supply("120", "1", "60")],
 		["220-240V~50Hz 2000-2400W", { voltage: "220-240", frequency: "50", power: "2000-2400 W" }],
 		["AC 120V/240V 16A/32A", { voltage: "120/240", amps: "16/32" }],
+		["kW(HP-cv) 7.5(10)", { power: "7.5 kW", hp: "10" }],
+		["120/240V 3W 26A", { voltage: "120/240", amps: "26" }],
 		["1 1/2 HP", { hp: "1 1/2" }],
 		["H.P. ¾", { hp: "3/4" }],
 		["HP .75", { hp: "0.75" }],
@@ -50,12 +52,19 @@ describe("positions", () => {
 	]);
 });
 
+test("a figure stamped off its caption's row is still read", () => {
+	expect(readSpecs([lineAt("VOLTS"), lineAt("230/460", 8, 0.5)])).toEqual({ voltage: "230/460" });
+});
+
 describe("misreadings", () => {
 	cases([
 		["V0LTS 23O 6OH2 IPH", supply("230", "1", "60")],
 		["INPUT 4O,OOO 8TU/HR", { btu: "40000" }],
 		["REFRIGERANT R-41OA", { refrigerant: "R-410A" }],
 		["VOLTS 730", {}],
+		["HERIZ 60", { frequency: "60" }],
+		["/2 HP", {}],
+		["115V 178A", { voltage: "115" }],
 	]);
 
 	test("a figure with a barely legible digit is left out", () => {
@@ -66,7 +75,7 @@ describe("misreadings", () => {
 describe("decoys", () => {
 	cases([
 		["OUTPUT 32,000 BTU/HR INPUT 40,000 BTU/HR", { btu: "40000" }],
-		["MIN INPUT 19,900 BTU/HR\nMAX INPUT 199,000 BTU/HR", { btu: "199000" }],
+		["MINIMUM INPUT 19,900 BTU/HR\nMAXIMUM INPUT 199,000 BTU/HR", { btu: "199000" }],
 		["300 PSI TEST 150 PSI WORKING", { pressure: "150 PSI" }],
 		["TEST PRESSURE 300 PSI (2068 kPa)", {}],
 		["Output: 12V 2A\nInput: 100-240V 0.5A", { voltage: "100-240", amps: "0.5" }],

@@ -1,4 +1,4 @@
-import { middleOf } from "./cells.js";
+import { dropOf, spanOf } from "./cells.js";
 
 const CAPTION =
 	/(?:MF[GDR]|MANUF(?:ACTUR(?:ED?|ING))?|PROD(?:UCTION)?|BUIL[DT])\.? ?(?:DATE|YEAR|ON\b|IN(?= ?\d))|(?:DATE|YEAR) ?(?:OF|DE)? ?(?:MF[GDR]|MANUF|PROD|FAB)[A-Z]*|(?:FECHA|ANO|ANNEE) ?(?:DE)? ?(?:FAB|PROD)[A-Z]*|BAUJAHR|HERSTELL(?:UNGS)?(?:DATUM|JAHR)|MANUFACTURED|FABRI(?:QUE|CADO)(?: ?(?:EN|LE))?|\b(?:MF[GD]|DOM|DATE|FECHA|DATUM|YEAR|BJ)(?![A-Z])/;
@@ -21,34 +21,29 @@ const DATE = [
 const OPENING_DATE = new RegExp(String.raw`^(?:[^A-Z\d]|/[A-Z .]+|\([A-Z/ ]+\))*(${DATE})(?![\d/-]|\.\d|[A-Z]\d)`);
 const ANY_DATE = new RegExp(String.raw`(?<!\S)(${DATE})(?!\S)`, "g");
 
+const spanOfMatch = (cell, { 0: text, index }) => spanOf(cell, index, index + text.length);
+
 function dateUnder(cell, caption, cells) {
-	const across = (line, index) => line.x + (line.width * index) / line.text.length;
-	const [left, right] = [across(cell, caption.index), across(cell, caption.index + caption[0].length)];
-	for (const other of cells) {
-		const drop = (middleOf(other) - middleOf(cell)) / Math.max(cell.height, other.height);
-		if (drop < 0.5 || drop > 2.5) continue;
-		const date = [...other.text.matchAll(ANY_DATE)].find(
-			({ 0: text, index }) => across(other, index) < right && across(other, index + text.length) > left,
-		);
-		if (date) return date[1];
+	const { left, right } = spanOfMatch(cell, caption);
+	for (const other of cells.filter((one) => dropOf(cell, one) > 0.5 && dropOf(cell, one) < 2.5)) {
+		for (const date of other.text.matchAll(ANY_DATE)) {
+			const span = spanOfMatch(other, date);
+			if (span.left < right && span.right > left) return date[1];
+		}
 	}
 	return null;
 }
 
+function dateFrom(cell, next, cells) {
+	const caption = cell.text.match(CAPTION);
+	if (!caption) return null;
+	const [before, after] = [cell.text.slice(0, caption.index), cell.text.slice(caption.index + caption[0].length)];
+	if (OTHER_DATE.test(`${before.slice(-14)} ${after.slice(0, 12)}`)) return null;
+	return `${after} ${next?.text ?? ""}`.match(OPENING_DATE)?.[1] ?? dateUnder(cell, caption, cells);
+}
+
 /** The date of manufacture as printed, or null. It needs a caption, since plates are full of standards' years. */
 export function manufacturedIn(rows) {
-	for (const row of rows) {
-		for (const [index, cell] of row.entries()) {
-			const caption = cell.text.match(CAPTION);
-			if (
-				!caption ||
-				OTHER_DATE.test(cell.text.slice(Math.max(0, caption.index - 14), caption.index + caption[0].length + 12))
-			)
-				continue;
-			const rest = `${cell.text.slice(caption.index + caption[0].length)} ${row[index + 1]?.text ?? ""}`;
-			const date = rest.match(OPENING_DATE)?.[1] ?? dateUnder(cell, caption, rows.flat());
-			if (date) return date;
-		}
-	}
-	return null;
+	const cells = rows.flat();
+	return rows.flatMap((row) => row.map((cell, index) => dateFrom(cell, row[index + 1], cells))).find(Boolean) ?? null;
 }

@@ -1,3 +1,4 @@
+import { besideFit } from "../fields/layout.js";
 import { valueOf } from "./values.js";
 
 /** How far apart, in text heights, a figure may be from the unit after it and from the caption before it. */
@@ -8,6 +9,10 @@ const MOST_LETTERS_BETWEEN = { rating: 14, identifier: 4, other: 0 };
 
 /** What may part a figure from its unit: "40 (gal)", "3-PHASE", "4.5 FULL LOAD AMPS". */
 const BEFORE_UNIT = /^[ \-([]{0,4}(?:(?:FULL ?LOAD|MAX|TOTAL|RATED|INPUT)\.? ?)?$/;
+
+/** How well, and from how far, a caption must line up with a figure that is not on its row. */
+const LEAST_FIT = 0.4;
+const OFF_ROW_REACH = 8;
 
 const isFigure = (token) => Boolean(token?.printed);
 const isTerm = (token) => Boolean(token?.key);
@@ -89,4 +94,23 @@ export function pairAlongRow(row) {
 		figure.unitAfter = unit;
 		figure.caption = caption;
 	});
+}
+
+/** Pairs what is still left over: figures stamped into their blanks stand a little above or below their captions. */
+export function pairOffRow(cells) {
+	const captions = cells
+		.filter((cell) => !cell.hasFigures)
+		.map((cell) => cell.tokens.at(-1))
+		.filter(isTerm);
+	const figures = cells
+		.map((cell) => cell.tokens[0])
+		.filter((token) => isFigure(token) && token.start === 0 && !token.inCode);
+	const links = captions.flatMap((caption) =>
+		figures.map((figure) => ({ caption, figure, fit: besideFit(caption.cell, figure.cell) })),
+	);
+	for (const { caption, figure } of links.filter(({ fit }) => fit > LEAST_FIT).sort((a, b) => b.fit - a.fit)) {
+		if (figure.term || gapOf(caption, figure) > OFF_ROW_REACH || !canCaption(caption, figure)) continue;
+		caption.taken = true;
+		Object.assign(figure, { term: caption, header: caption });
+	}
 }

@@ -9,7 +9,7 @@ const UNITS = [
 	],
 	["btu", String.raw`MBH|[KM]BTU(?:/?HR?)?`, "MBH"],
 	["btu", String.raw`B\.?T\.?U\.?S?(?: ?(?:/|PER)? ?(?:HOUR|HR?))?`],
-	["rpm", String.raw`R\.?P\.?M|(?:TR|[RU]|(?<!\d)1)/MIN|MIN ?-[1I]|/MIN`],
+	["rpm", String.raw`R\.?P\.?M|(?:TR|[RU]|(?<=^|\D|\d{4})1)/MIN|MIN ?-[1I]|/MIN`],
 	["hp", String.raw`H\.?P|CV`],
 	["frequency", String.raw`HERTZ|HZ|CYCLES?|CYC?|CPS`],
 	["phase", String.raw`PHASES?|PHASEN|FASES?|PHS?|Ø`],
@@ -40,7 +40,10 @@ const CAPTIONS = [
 	["amps", "AMPERAGE|AMPERAJE|AMPACITY|CURRENT|CORRIENTE|COURANT|INTENSI(?:TE|DAD)|STROM"],
 	["hp", "HORSE ?POWER"],
 	["rpm", "SPEED|VITESSE|VELOCIDAD|DREHZAHL"],
-	["identifier", String.raw`MODEL[EO]?|MOD|SERI(?:AL|E)|SER|[SPM]/N|TYPE?|TIPO|CAT|PART|SPEC|NO|NR|ANSI?|CSA|UL|TEL`],
+	[
+		"identifier",
+		String.raw`MODEL[EO]?|MOD|SERI(?:AL|E)|SER|[SPM]/N|TYPE?|TIPO|CAT|PART|SPEC|NO|NR|ANSI?|CSA|UL|EN|IEC|ISO|STD|TEL`,
+	],
 	["other", String.raw`FRAME|FR|S\.?F|CODE|CLASS|AMB|EFF|P\.?F|COS|IP|DATE|QTY|POLES?|WEIGHT`],
 ];
 

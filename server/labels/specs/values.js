@@ -33,6 +33,7 @@ const RANGES = {
 
 const WHOLE = new Set(["btu", "rpm", "W"]);
 const SCALES = { mA: 0.001, MBH: 1000 };
+const WIDEST_RANGE = 25;
 const MOST_NUMBERS = { phase: 2, frequency: 2, voltage: 4, amps: 4 };
 
 /** The stored value of a printed figure read as `term`, or null when no plate would mean that. */
@@ -42,7 +43,8 @@ export function valueOf(printed, { key, unit }) {
 	const figure = tidyFigure(printed, { whole: WHOLE.has(unit ?? key) });
 	const numbers = numbersOf(figure);
 	if (numbers.length > (MOST_NUMBERS[key] ?? 3) || !numbers.every(fits)) return null;
-	if (figure.includes(" ") && key !== "hp") return null;
+	const isFraction = figure.includes(" ") || Math.max(...numbers) > WIDEST_RANGE * Math.min(...numbers);
+	if (isFraction && key !== "hp") return null;
 	if (unit in SCALES)
 		return figure.replace(/[\d.]+/g, (number) => String(Number((number * SCALES[unit]).toPrecision(8))));
 	return unit ? `${figure} ${unit}` : figure;
