@@ -1,3 +1,4 @@
+import { rowSlope } from "../fields/layout.js";
 import { cleanText } from "./clean.js";
 import { tokensIn } from "./tokens.js";
 
@@ -9,12 +10,18 @@ export function spanOf(line, start, end) {
 }
 
 /** A line with its cleaned `text`, its `tokens` placed on the page, and the `figures` among them. */
-export function toCell(line) {
+function toCell(line) {
 	const cell = { ...line, text: cleanText(line.text) };
 	cell.tokens = tokensIn(cell.text).map((token) => ({ ...token, ...spanOf(line, token.start, token.end), cell }));
 	cell.figures = cell.tokens.filter(({ printed }) => printed);
 	cell.hasFigures = cell.figures.length > 0;
 	return cell;
+}
+
+/** The lines as cells, moved up or down so that rows are level in a photo taken from one side. */
+export function toCells(lines) {
+	const slope = rowSlope(lines.map((line) => ({ line, box: line })));
+	return lines.map((line) => toCell({ ...line, y: line.y - slope * (line.x + line.width / 2) }));
 }
 
 const middleOf = (cell) => cell.y + cell.height / 2;

@@ -33,7 +33,7 @@ const REPAIRS = [
 	[/(?<![A-Z\d])(?:I(?=[\d.,]\d+ ?(?:V|W|A|PSI|RPM)|\s?PH)|O(?=[.,]\d)|S[O0](?=(?:\/60)? ?HZ))/g, asDigits],
 	[/(?<=\bPH(?:ASE)?[ :.]{1,2})[IL](?![A-Z\d])/g, asDigits],
 	// Letters read as digits in a unit or caption: V0LTS, 60H2, PS1.
-	[/(?<=V)0(?=LT)|(?<=DATE ?)0(?=F)|(?<=[A-Z]{2})0(?=[A-Z]{2})/g, () => "O"],
+	[/(?<=V)0(?=LT)|(?<=DATE ?)0(?=F)|(?<=[A-Z]{2})0(?=[A-Z]{2})|(?<=[A-Z]{5})0(?=N)/g, () => "O"],
 	[/8(?=TU)/g, () => "B"],
 	[/(?<=[56]0 ?H)[27](?!\d)/g, () => "Z"],
 	[/(?<=(?<![A-Z])PS)[1L](?!\d)/g, () => "I"],

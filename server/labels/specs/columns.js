@@ -1,4 +1,5 @@
-import { dropOf } from "./cells.js";
+import { dropOf, spanOf } from "./cells.js";
+import { headingOf } from "./context.js";
 import { standsAlone } from "./rows.js";
 import { valueOf } from "./values.js";
 
@@ -11,14 +12,11 @@ const MOST_OTHER_LETTERS = 32;
 const isBracketed = ({ cell, start, end }) =>
 	/[([]/.test(cell.text[start - 1] ?? "") || /[)\]]/.test(cell.text[end] ?? "");
 
-/** The stretch that a header covers: its whole cell, unless it shares that with other headers. */
+/** The stretch of the page that a header covers. A unit in brackets brings the words before it. */
 function extentOf(term) {
-	const { cell } = term;
-	const alone = cell.tokens.every(({ key }) => key === term.key);
-	if (alone) return { left: cell.x, right: cell.x + cell.width };
-	// A unit in brackets ends its header: "Current (A) Power (W)".
-	const previous = cell.tokens.findLast(({ key, end }) => key !== term.key && end <= term.start);
-	return isBracketed(term) ? { left: previous ? previous.right + cell.height : cell.x, right: term.right } : term;
+	const { start, end } = headingOf(term);
+	const isWholeCell = end - start === term.cell.text.length;
+	return isWholeCell || isBracketed(term) ? spanOf(term.cell, start, end) : term;
 }
 
 function isHeader(term) {

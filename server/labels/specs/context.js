@@ -8,6 +8,21 @@ const TWO_HEADINGS = /MIN.*MAX|MAX.*MIN|TEST.*WORK|WORK.*TEST|INPUT.*OUTPUT/;
 const isOneHeading = ({ text, tokens }) =>
 	text.length <= 28 && new Set(tokens.map(({ key }) => key)).size <= 1 && !TWO_HEADINGS.test(text);
 
+/** The characters that belong to a header, where one cell holds several: "TEST (PSI) WORKING PRESSURE (PSI)". */
+export function headingOf(term) {
+	const { text, tokens } = term.cell;
+	const isOwnCaption = (token) => token.key === term.key && !token.isUnit;
+	const previous = tokens.findLast((token) => token.end <= term.start && !isOwnCaption(token));
+	const isLast = tokens.every((token) => token.start <= term.start || (token.key === term.key && !term.isUnit));
+	const start = previous ? previous.end + text.slice(previous.end).search(/[^ )\].]/) : 0;
+	return { start, end: isLast ? text.length : term.end };
+}
+
+function wordsOfHeader(term) {
+	const { start, end } = headingOf(term);
+	return isOneHeading(term.cell) ? term.cell.text : term.cell.text.slice(start, end);
+}
+
 /** The words of a cell that stand over a stretch of the page; all of them when the cell is a single heading. */
 function wordsOver(cell, { left, right }) {
 	if (isOneHeading(cell)) return cell.text;
@@ -59,7 +74,7 @@ export function contextOf(figure, row, cells) {
 	const tail = trails || !next ? cell.text.slice(endOf(figure), next?.start) : "";
 	const own = `${lead} ${tail}`;
 	let heading = "";
-	if (header) heading = `${headingOver(header, cells, 2)} ${wordsOver(header.cell, header)}`;
+	if (header) heading = `${headingOver(header, cells, 2)} ${wordsOfHeader(header)}`;
 	else if (letters(own).length < 3 && cell.figures.length === 1) heading = headingOver(figure, cells, 2);
 	return letters(`${heading} ${own} ${term?.word ?? ""}`);
 }

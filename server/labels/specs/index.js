@@ -1,5 +1,5 @@
 import { SPEC_KEYS } from "../../../rules/assets.js";
-import { toCell, toRows } from "./cells.js";
+import { toCells, toRows } from "./cells.js";
 import { pairDownColumns } from "./columns.js";
 import { contextOf } from "./context.js";
 import { manufacturedIn } from "./manufactured.js";
@@ -37,7 +37,7 @@ function bestValue(key, readings) {
 
 /** The ratings on a label, under SPEC_KEYS. A spec in doubt is left out. */
 export function readSpecs(lines) {
-	const cells = lines.filter(({ text }) => text.trim()).map(toCell);
+	const cells = toCells(lines.filter(({ text }) => text.trim()));
 	const rows = toRows(cells);
 	rows.forEach(pairAlongRow);
 	pairDownColumns(rows);

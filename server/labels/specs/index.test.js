@@ -46,6 +46,7 @@ describe("positions", () => {
 			"230    1   60\nVOLTS  PH  HZ\n4500   50\nWATTS  GAL",
 			{ ...supply("230", "1", "60"), power: "4500 W", capacity: "50 gal" },
 		],
+		["TEST PRESSURE (PSI) MAX PRESSURE (PSI)\n300                 150", { pressure: "150 PSI" }],
 		["Max. pressure    bar    6", { pressure: "6 bar" }],
 		["TEST          MAX WORKING\nPRESSURE PSI  PRESSURE PSI\n300           150", { pressure: "150 PSI" }],
 		["MODEL  BUILD DATE\nAB12   01/20/2017", { manufactured: "01/20/2017" }],
@@ -54,6 +55,17 @@ describe("positions", () => {
 
 test("a figure stamped off its caption's row is still read", () => {
 	expect(readSpecs([lineAt("VOLTS"), lineAt("230/460", 8, 0.5)])).toEqual({ voltage: "230/460" });
+});
+
+test("captions keep their own figures when the rows slope", () => {
+	const { lines } = drawnPlate(
+		"AMPS                12",
+		"HP                  5",
+		"RPM                 1750",
+		"HZ                  60",
+	);
+	const sloped = lines.map((line) => ({ ...line, y: line.y + line.x * 0.05 }));
+	expect(readSpecs(sloped)).toEqual({ amps: "12", hp: "5", rpm: "1750", frequency: "60" });
 });
 
 describe("misreadings", () => {

@@ -56,6 +56,7 @@ function canFollow(figure, term, caption) {
 /** Whether units and figures alternate from `index` to the end as "HZ 60 PH 1" does, so that each unit is a caption. */
 function leadsFigures(tokens, index) {
 	if (!canCaption(tokens[index], tokens[index + 1])) return false;
+	if (/[A-Z]/.test(textBetween(tokens[index], tokens[index + 1]).replace(/\b[AD]\.?C\b/, ""))) return false;
 	const [figure, next] = [tokens[index + 1], tokens[index + 2]];
 	return !canFollow(figure, next) || !fits(figure, next) || leadsFigures(tokens, index + 2);
 }

@@ -9,7 +9,7 @@ const UNITS = [
 	],
 	["btu", String.raw`MBH|[KM]BTU(?:/?HR?)?`, "MBH"],
 	["btu", String.raw`B\.?T\.?U\.?S?(?: ?(?:/|PER)? ?(?:HOUR|HR?))?`],
-	["rpm", String.raw`R\.?P\.?M|(?:TR|[RU]|(?<=^|\D|\d{4})1)/MIN|MIN ?-[1I]|/MIN`],
+	["rpm", String.raw`R\.?P\.?M|(?:TR|[RU]|(?<=^|\D|\d{4}|\D[7-9]\d\d|^[7-9]\d\d)1)/MIN|MIN ?-[1I]|/MIN`],
 	["hp", String.raw`H\.?P|CV`],
 	["frequency", String.raw`HERTZ|HZ|CYCLES?|CYC?|CPS`],
 	["phase", String.raw`PHASES?|PHASEN|FASES?|PHS?|Ø`],
@@ -49,7 +49,7 @@ const CAPTIONS = [
 
 /** Words that are often printed hard against a unit, or lose the space beside it. */
 const NEIGHBOURS =
-	"MAX|MIN|RATED|TOTAL|INPUT|OUTPUT|VOLTS?|HZ|AMPS?|PHASE|PRESSURE|CAPACITY|TEST|WORKING|POWER|MOTOR|ONLY|FREQ|HEATING|COOLING|RATING";
+	"MAX|MIN|RATED|TOTAL|INPUT|OUTPUT|VOLTS?|HZ|AMPS?|PHASE|PH(?![A-Z])|PRESSURE|CAPACITY|TEST|WORKING|POWER|MOTOR|ONLY|FREQ|HEATING|COOLING|RATING";
 /** Words that are believed even inside a run of letters, though not the AMPS of "LAMPS". */
 const isDistinct = (word, letterBefore = "") =>
 	word.length >= 5 ||

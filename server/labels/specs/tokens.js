@@ -23,7 +23,9 @@ function closesCleanly({ printed, end }, text, terms) {
 	const after = terms.find(({ start }) => start === end);
 	if (!after) return MAY_TOUCH_AFTER.test(text.slice(end));
 	// A one-letter unit may run into another rating (2A50Hz), but not into bare digits (35A11-82).
-	const runsOn = isLetter(after) && after.key !== "voltage" && /^\d[\d.,/-]*(?: |$)/.test(text.slice(after.end));
+	const digits = text.slice(after.end).match(/^\d[\d.,/-]* ?/)?.[0];
+	const isRating = digits && terms.some(({ start, isUnit }) => isUnit && start === after.end + digits.length);
+	const runsOn = isLetter(after) && after.key !== "voltage" && digits && !isRating;
 	return !runsOn && !/^\d{8}/.test(printed);
 }
 
