@@ -27,5 +27,4 @@ module.exports = defineConfig([
 	},
 	{ files: ["constants/tokens.js"], rules: { "no-restricted-syntax": "off" } },
 	{ files: ["*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
-	{ files: ["testing/**"], languageOptions: { globals: { jest: "readonly" } } },
 ]);

@@ -7,7 +7,7 @@ import fr from "./fr";
 
 export const STRINGS = { en, es, fr };
 
-const i18n = new I18n(STRINGS, { defaultLocale: "en", enableFallback: true });
+export const i18n = new I18n(STRINGS, { defaultLocale: "en", enableFallback: true });
 
 /** A `t(key, values)` for each language. Components get theirs from useT. */
 export const translators = Object.fromEntries(

@@ -1,23 +1,15 @@
 import { assetService } from "@/services/assets";
+import { compareNaturally, hasWords } from "@/utils/search";
 import { createRecordStore } from "./recordStore";
 
-const SEARCHED = ["name", "manufacturer", "model", "serial", "location"];
-
-function hasWords(asset, search) {
-	const text = SEARCHED.map((field) => asset[field])
-		.join(" ")
-		.toLowerCase();
-	return search
-		.toLowerCase()
-		.split(/\s+/)
-		.every((word) => text.includes(word));
-}
+const searchedTexts = (asset) => [asset.name, asset.manufacturer, asset.model, asset.serial, asset.location];
 
 export const assets = createRecordStore({
 	name: "assets",
 	service: assetService,
-	matches: (asset, { property_id, q }) => asset.property_id === property_id && (!q || hasWords(asset, q)),
-	compare: (a, b) => a.name.localeCompare(b.name),
+	matches: (asset, { property_id, q }) =>
+		asset.property_id === property_id && (!q || hasWords(searchedTexts(asset), q)),
+	compare: (a, b) => compareNaturally(a.name, b.name),
 });
 
 export const updateAsset = async (id, fields) => assets.put(await assetService.update(id, fields));

@@ -40,10 +40,10 @@ export function createRecordStore({ name, service, matches, compare }) {
 
 		const lists = Object.entries(state.lists).map(([key, list]) => {
 			const ids = list.ids.filter((other) => other !== id);
-			if (record && matches(record, list.query)) {
+			// A record that sorts after the last one loaded comes with a later page.
+			if (record && matches(record, list.query) && (!list.cursor || compare(record, list.last, list.query) <= 0)) {
 				const place = ids.findIndex((other) => compare(record, records[other], list.query) < 0);
-				if (place >= 0) ids.splice(place, 0, id);
-				else if (!list.cursor || list.ids.includes(id)) ids.push(id);
+				ids.splice(place < 0 ? ids.length : place, 0, id);
 			}
 			return [key, { ...list, ids }];
 		});
@@ -75,7 +75,10 @@ export function createRecordStore({ name, service, matches, compare }) {
 
 			useStore.setState(({ records, lists: { [key]: _old, ...lists } }) => {
 				const ids = [...new Set([...before, ...items.map((item) => item.id)])];
-				const loaded = { records: { ...records, ...byId(items) }, lists: { ...lists, [key]: { query, ids, cursor } } };
+				const loaded = {
+					records: { ...records, ...byId(items) },
+					lists: { ...lists, [key]: { query, ids, cursor, last: items.at(-1) } },
+				};
 				return changes.reduce(withChange, loaded);
 			});
 		} finally {

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { SPEC_KEYS } from "@rules/assets";
@@ -22,7 +22,7 @@ import { specLabel, specRow } from "@/utils/assetForm";
 /** An asset's specifications as rows: the known ones under their translated names, others under the user's own. */
 export function SpecRows({ control }) {
 	const t = useT();
-	const { field, fieldState } = useController({ control, name: "specs" });
+	const { field, fieldState, formState } = useController({ control, name: "specs" });
 	const [choosing, setChoosing] = useState(false);
 	const [addedId, setAddedId] = useState(null);
 	const rows = field.value;
@@ -41,7 +41,9 @@ export function SpecRows({ control }) {
 					key={row.id}
 					row={row}
 					errors={fieldState.error?.[index]}
-					autoFocus={row.id === addedId}
+					added={row.id === addedId}
+					submitCount={formState.submitCount}
+					readOnly={formState.isSubmitting}
 					onChange={(changes) => field.onChange(rows.map((other) => (other === row ? { ...row, ...changes } : other)))}
 					onRemove={() => field.onChange(rows.filter((other) => other !== row))}
 				/>
@@ -60,11 +62,24 @@ export function SpecRows({ control }) {
 	);
 }
 
-function SpecRow({ row, errors, autoFocus, onChange, onRemove }) {
+function SpecRow({ row, errors, added, submitCount, readOnly, onChange, onRemove }) {
 	const t = useT();
 	// Settled once, so that a name does not lock while it is being typed ("power supply" passes through "power").
 	const [known] = useState(SPEC_KEYS.includes(row.key));
 	const label = specLabel(t, row.key) || t("assets.specValue");
+	const firstInput = useRef(null);
+
+	useEffect(() => {
+		if (!added) return;
+		// After the dialog that added the row has closed and handed the focus back to its button.
+		const timer = setTimeout(() => firstInput.current.focus());
+		return () => clearTimeout(timer);
+	}, [added]);
+
+	// A row that stops a save may be far below the fold.
+	const revealError = useEffectEvent(() => errors && firstInput.current.focus());
+	useEffect(() => void revealError(), [submitCount]);
+
 	return (
 		<FieldFrame error={errors?.key ?? errors?.value}>
 			<Row>
@@ -79,7 +94,8 @@ function SpecRow({ row, errors, autoFocus, onChange, onRemove }) {
 							placeholder={t("assets.name")}
 							value={row.key}
 							tone={errors?.key && "danger"}
-							autoFocus={autoFocus}
+							ref={firstInput}
+							readOnly={readOnly}
 							onChangeText={(key) => onChange({ key })}
 						/>
 					)}
@@ -89,7 +105,9 @@ function SpecRow({ row, errors, autoFocus, onChange, onRemove }) {
 						label={label}
 						value={row.value}
 						tone={errors?.value && "danger"}
-						autoFocus={autoFocus && known}
+						ref={known ? firstInput : null}
+						readOnly={readOnly}
+						placeholder={known ? undefined : t("assets.specValue")}
 						autoCapitalize="none"
 						autoCorrect={false}
 						onChangeText={(value) => onChange({ value })}

@@ -9,7 +9,7 @@ import { doubtAbout } from "@/utils/reading";
 import { ReadingProgress } from "./ReadingLabel";
 
 /** How the reading went, and what to do about it. */
-export function ReadingOutcome({ propertyId, draft }) {
+export function ReadingOutcome({ propertyId, draft, onRetake }) {
 	const t = useT();
 
 	if (draft.status === "reading") {
@@ -28,19 +28,28 @@ export function ReadingOutcome({ propertyId, draft }) {
 				message={`${causeOf(t, draft.failure)}. ${t(`scan.hints.${hintFor(draft.failure)}`)}`}
 			>
 				<Button variant="secondary" icon="refresh" title={t("common.tryAgain")} onPress={() => readLabel(propertyId)} />
+				{blamesPhoto(draft.failure) && (
+					<Button variant="secondary" icon="camera-outline" title={t("scan.anotherPhoto")} onPress={onRetake} />
+				)}
 			</Note>
 		);
 	}
 
 	const open = SCANNED_FIELDS.filter((field) => !draft.touched.includes(field));
-	if (open.some((field) => doubtAbout(draft.reading, field)))
-		return <Note tone="warning" message={t("scan.readWithDoubts")} />;
+	const doubtful = open
+		.filter((field) => doubtAbout(draft.reading, field))
+		.map((field) => t(`assets.${field}`).toLowerCase());
+	// Named here, because on a phone they may be below the fold.
+	if (doubtful.length)
+		return <Note tone="warning" message={t("scan.readWithDoubts", { fields: doubtful.join(", ") })} />;
 	if (open.some((field) => !draft.reading[field])) return <Note message={t("scan.readInPart")} />;
 	return <Note tone="success" message={t("scan.read")} />;
 }
 
 const causeOf = (t, failure) =>
 	["timeout", "cancelled"].includes(failure.code) ? t(`scan.${failure.code}`) : errorText(t, failure);
+
+const blamesPhoto = (failure) => failure.code === "unreadable_label" || isRefusedPhoto(failure);
 
 function hintFor(failure) {
 	if (failure.code === "unreadable_label") return SCAN_HINTS.includes(failure.hint) ? failure.hint : "no_label";

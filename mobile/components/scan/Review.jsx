@@ -32,7 +32,7 @@ export function Review({ propertyId, draft, onRetake }) {
 	const actions = (
 		<>
 			<IconButton
-				icon="camera-reverse-outline"
+				icon="camera-outline"
 				label={t("scan.retake")}
 				disabled={busy}
 				onPress={onRetake}
@@ -72,8 +72,12 @@ export function Review({ propertyId, draft, onRetake }) {
 					fit={split ? "contain" : "cover"}
 					style={split ? styles.widePhoto : styles.strip}
 				/>
-				<ScrollView keyboardShouldPersistTaps="handled" style={styles.form} contentContainerStyle={styles.fields}>
-					<ReadingOutcome propertyId={propertyId} draft={draft} />
+				<ScrollView
+					keyboardShouldPersistTaps="handled"
+					style={styles.form}
+					contentContainerStyle={[styles.fields, busy && styles.locked]}
+				>
+					<ReadingOutcome propertyId={propertyId} draft={draft} onRetake={onRetake} />
 					<ReviewContext value={{ draft, choose: (field, value) => editDraft(propertyId, { [field]: value }, field) }}>
 						{/* After a try at saving, the asset with this serial number may be this very one. */}
 						<AssetFields control={control} propertyId={draft.tried ? null : propertyId} LabelField={LabelField} />
@@ -92,6 +96,7 @@ const useStyles = makeStyles(({ colors, space }) => ({
 	widePhoto: { flex: 1, marginBottom: space.lg },
 	form: { flex: 1, marginHorizontal: -space.xs },
 	fields: { gap: space.lg, paddingHorizontal: space.xs, paddingBottom: space.xxl },
+	locked: { pointerEvents: "none" },
 	wideButtons: { width: "49%", alignSelf: "flex-end" },
 	save: { flexShrink: 0 },
 }));

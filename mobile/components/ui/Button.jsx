@@ -23,7 +23,7 @@ export function Button({ title, icon, variant = "primary", busy, disabled, grow,
 		>
 			{variant === "primary" && (
 				<LinearGradient
-					colors={[colors.accent, colors.accentEnd]}
+					colors={[colors.accentStart, colors.accentEnd]}
 					end={{ x: 1, y: 1 }}
 					style={StyleSheet.absoluteFill}
 				/>

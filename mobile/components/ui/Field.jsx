@@ -101,7 +101,7 @@ export function SearchInput({ label, value, onChangeText, ...props }) {
 /** A text field of a form from useForm. `secret` hides the text behind a button; other props go to the TextInput. */
 export function Field({ control, name, label, badge, hint, secret, tone, ...props }) {
 	const t = useT();
-	const { field, fieldState } = useController({ control, name });
+	const { field, fieldState, formState } = useController({ control, name });
 	const [shown, setShown] = useState(false);
 	const secretProps = secret && {
 		secureTextEntry: !shown,
@@ -124,6 +124,8 @@ export function Field({ control, name, label, badge, hint, secret, tone, ...prop
 				value={field.value}
 				onChangeText={field.onChange}
 				onBlur={field.onBlur}
+				// What is typed during a save would not be part of it.
+				readOnly={formState.isSubmitting}
 				tone={fieldState.error ? "danger" : tone}
 				{...secretProps}
 				{...props}

@@ -21,7 +21,7 @@ export function Note({ tone = "info", title, message, children }) {
 	const { colors } = useTheme();
 	return (
 		<View role={tone === "danger" ? "alert" : "status"} aria-live="polite" style={[styles.note, tinted(colors[tone])]}>
-			<Row style={styles.top}>
+			<Row style={title && message && styles.top}>
 				<Icon name={TONE_ICONS[tone]} tone={tone} />
 				<Stack grow gap="xs">
 					{title ? <Text bold>{title}</Text> : null}

@@ -31,35 +31,36 @@ export function PagedList({ list, renderItem, empty, itemWidth = 340 }) {
 	const stale = list.error && online && (list.loaded || list.items.length > 0);
 
 	return (
-		<FlatList
-			key={columns}
-			numColumns={columns}
-			data={list.items}
-			keyExtractor={(item) => item.id}
-			renderItem={({ item }) => <View style={[styles.cell, { width: `${100 / columns}%` }]}>{renderItem(item)}</View>}
-			ListHeaderComponent={
-				stale ? (
-					<View style={styles.cell}>
-						<ErrorNote error={list.error} onRetry={list.refresh} />
-					</View>
-				) : null
-			}
-			ListEmptyComponent={<View style={[styles.cell, styles.fill]}>{list.loaded ? empty : placeholder}</View>}
-			ListFooterComponent={
-				list.hasMore && online ? <ActivityIndicator aria-label={t("common.loading")} color={colors.accent} /> : null
-			}
-			onEndReached={list.loadMore}
-			refreshing={pulled}
-			onRefresh={pull}
-			keyboardShouldPersistTaps="handled"
-			style={styles.list}
-			contentContainerStyle={styles.content}
-		/>
+		<View style={styles.frame}>
+			<FlatList
+				key={columns}
+				numColumns={columns}
+				data={list.items}
+				keyExtractor={(item) => item.id}
+				renderItem={({ item }) => <View style={[styles.cell, { width: `${100 / columns}%` }]}>{renderItem(item)}</View>}
+				ListHeaderComponent={
+					stale ? (
+						<View style={styles.cell}>
+							<ErrorNote error={list.error} onRetry={list.refresh} />
+						</View>
+					) : null
+				}
+				ListEmptyComponent={<View style={[styles.cell, styles.fill]}>{list.loaded ? empty : placeholder}</View>}
+				ListFooterComponent={
+					list.hasMore && online ? <ActivityIndicator aria-label={t("common.loading")} color={colors.accent} /> : null
+				}
+				onEndReached={list.loadMore}
+				refreshing={pulled}
+				onRefresh={pull}
+				keyboardShouldPersistTaps="handled"
+				contentContainerStyle={styles.content}
+			/>
+		</View>
 	);
 }
 
 const useStyles = makeStyles(({ space }) => ({
-	list: { marginHorizontal: -space.xs, marginTop: -space.xs },
+	frame: { flex: 1, marginHorizontal: -space.xs, marginTop: -space.xs },
 	content: { flexGrow: 1, paddingBottom: space.md },
 	cell: { padding: space.xs },
 	fill: { flexGrow: 1 },

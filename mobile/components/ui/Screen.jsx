@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { use } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { WIDTHS } from "@/constants/tokens";
+import { TYPE, WIDTHS } from "@/constants/tokens";
 import { useKeyboardOpen } from "@/hooks/useKeyboardOpen";
 import { useT } from "@/hooks/useT";
 import { makeStyles, useLayout } from "@/hooks/useTheme";
@@ -20,6 +20,7 @@ import { Text } from "./Text";
 export function Screen({ title, subtitle, back, actions, footer, width = "form", scroll = true, children }) {
 	const t = useT();
 	const styles = useStyles();
+	const { wide } = useLayout();
 	const column = [styles.column, { maxWidth: WIDTHS[width] }];
 	return (
 		<View style={[styles.screen, { paddingBottom: useBottomInset() }]}>
@@ -29,7 +30,7 @@ export function Screen({ title, subtitle, back, actions, footer, width = "form",
 						<IconButton icon="arrow-back" label={t("common.back")} onPress={() => goBack(back)} style={styles.back} />
 					)}
 					<Stack grow gap={null}>
-						<Text role="heading" aria-level={1} variant={back ? "heading" : "title"} numberOfLines={2}>
+						<Text role="heading" aria-level={1} variant="title" numberOfLines={2} style={!wide && styles.phoneTitle}>
 							{title}
 						</Text>
 						{subtitle ? (
@@ -69,10 +70,12 @@ function useBottomInset() {
 	return useKeyboardOpen() || (inTabs && !wide) ? 0 : bottom;
 }
 
-const useStyles = makeStyles(({ colors, space }) => ({
+const useStyles = makeStyles(({ colors, space, type }) => ({
 	screen: { flex: 1, backgroundColor: colors.page },
 	column: { width: "100%", alignSelf: "center", paddingHorizontal: space.lg },
 	header: { minHeight: 64, paddingVertical: space.sm },
+	// Capped, so that a long word still fits beside a button at the largest text size.
+	phoneTitle: { fontSize: Math.min(type.heading + 2, TYPE.title), lineHeight: 30 },
 	back: { marginLeft: -space.md },
 	scrolled: { flexGrow: 1, gap: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
 	footer: { paddingVertical: space.sm, borderTopWidth: 1, borderColor: colors.border },

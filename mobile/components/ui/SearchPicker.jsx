@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import { FlatList, StyleSheet } from "react-native";
 import { useT } from "@/hooks/useT";
-import { fold } from "@/utils/search";
+import { hasWords } from "@/utils/search";
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
 import { FieldFrame, SearchInput } from "./Field";
@@ -46,7 +46,6 @@ export function SearchPicker({ control, name, label, hint, placeholder, options 
 function Choices({ title, options, chosen, onChoose, onClose }) {
 	const t = useT();
 	const [search, setSearch] = useState("");
-	const wanted = fold(search);
 	return (
 		<Dialog
 			title={title}
@@ -56,7 +55,7 @@ function Choices({ title, options, chosen, onChoose, onClose }) {
 		>
 			<SearchInput label={t("common.search")} value={search} onChangeText={setSearch} autoFocus />
 			<FlatList
-				data={options.filter((option) => fold(option.label).includes(wanted))}
+				data={options.filter((option) => hasWords([option.label, option.subtitle], search))}
 				keyExtractor={(option) => String(option.value)}
 				keyboardShouldPersistTaps="handled"
 				style={styles.list}

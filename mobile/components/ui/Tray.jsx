@@ -50,10 +50,10 @@ export const useTrayStyles = makeStyles(({ colors, radius, space }) => ({
 		alignItems: "center",
 		justifyContent: "center",
 		gap: 6,
-		paddingHorizontal: space.md,
+		paddingHorizontal: space.sm,
 		borderWidth: 1,
 		borderColor: "transparent",
 		borderRadius: radius.md,
 	},
-	chosen: tinted(colors.accent),
+	chosen: tinted(colors.highlight),
 }));
