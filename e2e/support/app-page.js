@@ -1,0 +1,63 @@
+import { PASSWORD } from "../../server/testing/client.js";
+
+/** The app as a user works it: controls are found by their role and name. */
+export function appPage(page, allowError) {
+	const byRole = (role) => (name) => page.getByRole(role, { name, exact: true }).filter({ visible: true });
+	const app = {
+		page,
+		allowError,
+		button: byRole("button"),
+		tab: byRole("tab"),
+		field: (name) => page.getByLabel(name, { exact: true }).filter({ visible: true }),
+		text: (text) => page.getByText(text).filter({ visible: true }),
+		tap: (name) => app.button(name).last().click(),
+
+		async fill(values) {
+			for (const [name, value] of Object.entries(values)) await app.field(name).fill(value);
+		},
+
+		async signIn({ email }, property) {
+			await app.fill({ "E-mail address": email, Password: PASSWORD });
+			await app.tap("Sign in");
+			if (property) await page.getByRole("button", { name: property.name }).click();
+		},
+
+		/** Taps a button that opens the photo library, and chooses these bytes. */
+		async choosePhoto(buttonName, buffer, name = "label.jpg") {
+			const [chooser] = await Promise.all([page.waitForEvent("filechooser"), app.tap(buttonName)]);
+			await chooser.setFiles({ name, mimeType: "application/octet-stream", buffer });
+		},
+
+		setOffline(offline) {
+			allowError(/ERR_INTERNET_DISCONNECTED/);
+			return page.context().setOffline(offline);
+		},
+
+		/** Lets the next such call reach the server, and loses its reply. */
+		async loseNextReply(method, path) {
+			allowError(/ERR_CONNECTION_RESET/);
+			let lost = false;
+			await page.route(
+				(url) => url.pathname === path,
+				async (route) => {
+					if (lost || route.request().method() !== method) return route.fallback();
+					lost = true;
+					await route.fetch();
+					await route.abort("connectionreset");
+				},
+			);
+		},
+
+		/** Holds calls to a path until the returned function is called. */
+		async holdCalls(path) {
+			let release;
+			const released = new Promise((resolve) => (release = resolve));
+			await page.route(
+				(url) => url.pathname === path,
+				(route) => released.then(() => route.fallback()),
+			);
+			return release;
+		},
+	};
+	return app;
+}
