@@ -58,7 +58,7 @@ function standing(candidate, all) {
 
 /** Whether an unrelated maker has too good a claim for the leader to be sure. */
 function isContested([leader, ...others]) {
-	const rival = others.find((other) => !owns(other, leader) && !owns(leader, other));
+	const rival = others.find((other) => !other.brand?.component && !owns(other, leader) && !owns(leader, other));
 	// A lone large word is seldom a second maker when a listed one is plainly named.
 	const least = leader.hasLogo ? 0.9 : leader.brand && !rival?.brand ? 0.66 : 0.45;
 	return rival?.belief > least && rival.belief > leader.belief - 0.45;

@@ -40,6 +40,7 @@ describe("names that are also words or places", () => {
 	cases([
 		[["Carrier"], "Carrier"],
 		[["YORK"], "York"],
+		[["WEG W22"], "WEG"],
 		[[null, "STATE INDUSTRIES, INC."], "State"],
 		[[null, "Carrier Air Conditioning"], "Carrier"],
 		[[null, "New York, NY 10001", "York, PA 17405", "Aurora, CO", "Tecumseh, MI 49286"], null],
@@ -55,6 +56,7 @@ describe("several names on a plate", () => {
 		[[null, "Whirlpool Corporation", "MAYTAG"], "Maytag"],
 		[[null, "GE Appliances, a Haier company"], "GE Appliances"],
 		[["Hoshizaki", "Copeland compressor", "Honeywell gas valve"], "Hoshizaki"],
+		[[null, "Rheem Sales Company", "Honeywell International Inc."], "Rheem"],
 		[["DAIKIN", "Goodman Manufacturing Company"], "Daikin"],
 		[[null, "Rheem Sales Company", "Ortega Plumbing Inc.", "www.ortegaplumbing.com"], "Rheem"],
 		[[null, "Honeywell gas valve VR8205"], null],

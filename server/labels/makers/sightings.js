@@ -3,12 +3,13 @@ import { listedIn, nearestSpelling } from "./listed.js";
 import { namesIn } from "./unlisted.js";
 import { keyOf, withoutTown, wordsOf } from "./words.js";
 
-/** How often one sighting alone names the maker, by its role in the line. A logo's pair is for small and large type. */
+/** How often one sighting alone names the maker, by its role in the line. A pair is for small and large type. */
 const WEIGHTS = {
 	distinct: { logo: [0.92, 0.98], company: 0.95, web: 0.92, heading: 0.9, mention: 0.85, owner: 0.6, part: 0.45 },
 	// Garbled small print spells four-letter names by chance.
 	short: { logo: [0.85, 0.98], company: 0.95, web: 0.92, heading: 0.82, mention: 0.55, owner: 0.5 },
-	ordinary: { logo: [0.6, 0.93], company: 0.92, web: 0.9, owner: 0.4 },
+	ordinary: { logo: [0.6, 0.93], company: 0.92, web: 0.9, heading: [0, 0.65], owner: 0.4 },
+	initials: { logo: [0.65, 0.93], company: 0.92, web: 0.9, heading: [0.44, 0.85], owner: 0.4 },
 	misread: { logo: [0.5, 0.88], company: 0.88, web: 0.8, heading: 0.35 },
 	// One edit turns many a short word into a brand.
 	misreadShort: { logo: [0.2, 0.75], company: 0.72, web: 0.6 },
@@ -28,7 +29,8 @@ function weigh(kind, role, size) {
 }
 
 function kindOf({ spelling: { key, ordinary }, edits }) {
-	if (edits === 0) return ordinary ? "ordinary" : key.length > 4 ? "distinct" : "short";
+	if (edits === 0 && ordinary) return key.length > 3 ? "ordinary" : "initials";
+	if (edits === 0) return key.length > 4 ? "distinct" : "short";
 	return ordinary || key.length / edits < LETTERS_PER_EDIT ? "misreadShort" : "misread";
 }
 

@@ -37,20 +37,16 @@ function canCaption(term, figure) {
 export const standsAlone = ({ cell, start, word }) =>
 	word.length > 1 || /(?:^|[([/\d~] ?|\b(?:V|HZ|KW|HP|RPM|MIN-1) )$/.test(cell.text.slice(0, start));
 
+/** Whether `term` can be the unit after `figure`, which may already have a `caption`. */
 function canFollow(figure, term, caption) {
-	if (!isTerm(term) || !term.isUnit || !BEFORE_UNIT.test(textBetween(figure, term))) return false;
-	if (
-		/[A-Z]/.test(textBetween(figure, term)) &&
-		(caption || figure.cell !== term.cell || term !== term.cell.tokens.at(-1))
-	)
-		return false;
-	if (term.word.length === 1 && figure.cell !== term.cell && term.cell.hasFigures) return false;
-	return (
-		figure.cell === term.cell ||
-		gapOf(figure, term) < UNIT_REACH ||
-		caption?.key === term.key ||
-		term.cell.text.trim() === term.word
-	);
+	if (!isTerm(term) || !term.isUnit) return false;
+	const between = textBetween(figure, term);
+	if (!BEFORE_UNIT.test(between)) return false;
+	const isSameCell = figure.cell === term.cell;
+	if (/[A-Z]/.test(between)) return isSameCell && !caption && term === term.cell.tokens.at(-1);
+	if (isSameCell) return true;
+	if (term.word.length === 1 && term.cell.hasFigures) return false;
+	return gapOf(figure, term) < UNIT_REACH || caption?.key === term.key || term.cell.text.trim() === term.word;
 }
 
 /** Whether units and figures alternate from `index` to the end as "HZ 60 PH 1" does, so that each unit is a caption. */
@@ -68,20 +64,18 @@ function termFor(tokens, index) {
 	const unit = canFollow(figure, next, caption) ? next : null;
 	if (!unit) return { caption };
 	const touching = figure.cell === unit.cell && figure.end === unit.start;
-	const isColon = /^\.? ?[:=]/.test(unit.cell.text.slice(unit.end)) && unit.word.length > 1;
+	const leads = leadsFigures(tokens, index + 1);
+	const hasColon = unit.word.length > 1 && /^\.? ?[:=]/.test(unit.cell.text.slice(unit.end));
 	if (!caption) {
-		if (!fits(figure, unit)) return touching && !leadsFigures(tokens, index + 1) ? { unit } : {};
-		return isColon || (!touching && unit.cell !== figure.cell && leadsFigures(tokens, index + 1)) ? {} : { unit };
+		// A misread figure still uses up the unit that it touches, or the next figure would take it.
+		if (!fits(figure, unit)) return touching && !leads ? { unit } : {};
+		return hasColon || (leads && unit.cell !== figure.cell) ? {} : { unit };
 	}
-	if (caption.key === unit.key)
-		return !touching && caption.isUnit && leadsFigures(tokens, index + 1) ? { caption } : { caption, unit };
-	if (caption.key === "identifier" && unit.word.length === 1 && unit.key !== "voltage") return { caption };
-	const unitWins =
-		fits(figure, unit) &&
-		!isColon &&
-		!leadsFigures(tokens, index + 1) &&
-		(touching || !caption.isUnit || caption.word.length === 1);
-	return unitWins ? { unit } : { caption };
+	if (caption.key === unit.key) return leads && caption.isUnit && !touching ? { caption } : { caption, unit };
+	const endsModel = caption.key === "identifier" && unit.word.length === 1 && unit.key !== "voltage";
+	if (endsModel || leads || hasColon || !fits(figure, unit)) return { caption };
+	const isFirmCaption = caption.isUnit && caption.word.length > 1;
+	return isFirmCaption && !touching ? { caption } : { unit };
 }
 
 /** Gives each figure of a row the `term` beside it that says what it is, and marks those terms as taken. */
@@ -93,7 +87,6 @@ export function pairAlongRow(row) {
 		for (const term of [caption, unit]) if (term) term.taken = true;
 		figure.term = unit ?? caption;
 		figure.unitAfter = unit;
-		figure.caption = caption;
 	});
 }
 
