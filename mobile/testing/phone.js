@@ -1,5 +1,5 @@
 /** Stand-ins for the camera, files and keychain, which need a device. Tests set and read them through `phone`. */
-import { createElement, useEffect, useEffectEvent, useImperativeHandle } from "react";
+import { createElement, useEffect, useImperativeHandle, useRef } from "react";
 import { View } from "react-native";
 
 export const phone = {};
@@ -14,8 +14,8 @@ export const resetPhone = () =>
 	});
 
 function CameraView({ ref, onCameraReady, enableTorch }) {
-	const ready = useEffectEvent(onCameraReady);
-	useEffect(() => ready(), []);
+	const ready = useRef(onCameraReady);
+	useEffect(() => ready.current(), []);
 	useImperativeHandle(ref, () => ({
 		async takePictureAsync() {
 			if (phone.failedShots-- > 0) throw new Error("Camera is not ready");

@@ -1,5 +1,5 @@
 import { expect, test } from "@jest/globals";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { PALETTES } from "@/constants/tokens";
 import { translators } from "@/locales";
 import { assetFormSchema, specRow, TEXT_FIELDS, toFormValues } from "@/utils/assetForm";

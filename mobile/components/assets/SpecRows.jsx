@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { SPEC_KEYS } from "@rules/assets";
@@ -77,8 +77,11 @@ function SpecRow({ row, errors, added, submitCount, readOnly, onChange, onRemove
 	}, [added]);
 
 	// A row that stops a save may be far below the fold.
-	const revealError = useEffectEvent(() => errors && firstInput.current.focus());
-	useEffect(() => void revealError(), [submitCount]);
+	const submitsSeen = useRef(submitCount);
+	useEffect(() => {
+		if (errors && submitCount > submitsSeen.current) firstInput.current.focus();
+		submitsSeen.current = submitCount;
+	}, [errors, submitCount]);
 
 	return (
 		<FieldFrame error={errors?.key ?? errors?.value}>
