@@ -1,6 +1,7 @@
+import { SURE } from "../../rules/assets.js";
 import { AppError } from "../platform/errors.js";
 import { chooseFields } from "./fields/choose.js";
-import { fieldConfidence, SURE } from "./fields/confidence.js";
+import { fieldConfidence } from "./fields/confidence.js";
 import { hintFor, isLabel } from "./fields/refusal.js";
 import { settleValue } from "./fields/settle.js";
 import { squash } from "./fields/text.js";
@@ -53,11 +54,8 @@ export async function readLabel(ocr, photo) {
 		throw new AppError("unreadable_label", { hint: hintFor(page) });
 	}
 
-	const fields = Object.entries({
-		manufacturer: readMaker(makers),
-		model: await readField(page, candidates.model),
-		serial: await readField(page, candidates.serial),
-	});
+	const [model, serial] = await Promise.all([readField(page, candidates.model), readField(page, candidates.serial)]);
+	const fields = Object.entries({ manufacturer: readMaker(makers), model, serial });
 	const given = fields.filter(([, field]) => field.text);
 	const doubts = {};
 	for (const [name, field] of given) {

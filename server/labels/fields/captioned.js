@@ -78,8 +78,8 @@ function strengthOf({ role, strength }, value, captions) {
  */
 export function findCaptioned(pieces) {
 	const captions = pieces.filter((piece) => piece.role);
-	const slope = rowSlope(pieces);
-	const places = captions.map((caption) => placesFor(caption, pieces, slope));
+
+	const places = captions.map((caption) => placesFor(caption, pieces, rowSlope(pieces, caption.box)));
 	const weights = placeWeights(captions, places);
 	const links = settle(
 		captions.flatMap((caption, index) => places[index].map((place) => linkOf(caption, place, weights))),

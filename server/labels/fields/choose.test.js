@@ -151,6 +151,10 @@ describe("decoys", () => {
 			null,
 		],
 		["a blank serial above a part number", ["MODEL  AB-100", "SERIAL", "PART NO. 12345678"], "AB-100", null],
+		["prose with no spaces", ["WHENORDERINGPARTSGIVEMODELANDSERIALNUMBER"], null, null],
+		["a state that reads like M/N", ["Plymouth, MN 55441"], null, null],
+		["flue types and a gas category", ["Type C13, C33, C53", "Cat. II2H3P"], null, null],
+		["a service factor", ["SER. FACT. 1.15", "SER.F 1.25"], null, null],
 		[
 			"addresses, files and standards",
 			["MAC 00:1A:2B:3C:4D:5E", "Benton Harbor, MI 49022", "E123456", "UL 1995", "R410A"],

@@ -1,6 +1,3 @@
-/** A field at this confidence or more is sure; the form asks the user to check any other. */
-export const SURE = 0.8;
-
 /** The value at `x` of the line through `points`, level beyond its ends. */
 function along(points, x) {
 	const next = points.findIndex(([at]) => at >= x);

@@ -25,26 +25,29 @@ function askewFit(caption, box) {
 }
 
 const SLOPES = Array.from({ length: 21 }, (_, step) => (step - 10) / 100);
+/** How many more pairs must line up, for each unit of slope, before rows are taken to be off level. */
+const LEVEL_BIAS = 25;
 
-/** The slope at which most boxes line up in rows. A photo taken from one side leaves rows a little off level. */
-export function rowSlope(pieces) {
-	const boxes = pieces.filter(({ line }) => !line.sideways).map(({ line, box }) => ({ line, ...box }));
-	const pairs = boxes.flatMap((box) =>
-		boxes
-			.filter(
-				(other) =>
-					other.line !== box.line && other.x > right(box) - box.height && Math.abs(other.y - box.y) < 4 * box.height,
-			)
-			.map((other) => ({
-				run: middleX(other) - middleX(box),
-				rise: middleY(other) - middleY(box),
-				height: box.height,
-			})),
-	);
-	const support = (slope) =>
-		pairs.reduce((sum, { run, rise, height }) => sum + fade(Math.abs(rise - slope * run) / height, 0.05, 0.35), 0) -
-		25 * Math.abs(slope);
-	return SLOPES.map((slope) => ({ slope, support: support(slope) })).sort((a, b) => b.support - a.support)[0].slope;
+/**
+ * The slope at which most boxes line up in rows, of all pieces or of those `around` one box. A photo taken from one
+ * side leaves rows off level, and by more at one end of the plate than at the other.
+ */
+export function rowSlope(pieces, around) {
+	const level = pieces.filter(({ line }) => !line.sideways);
+	const support = SLOPES.map((slope) => -LEVEL_BIAS * Math.abs(slope));
+	for (const { line, box } of level) {
+		const nearness = around ? fade(Math.abs(box.y - around.y) / around.height, 2, 8) : 1;
+		if (nearness === 0) continue;
+		for (const { line: otherLine, box: other } of level) {
+			if (otherLine === line || other.x <= right(box) - box.height || Math.abs(other.y - box.y) >= 4 * box.height)
+				continue;
+			const [run, rise] = [middleX(other) - middleX(box), middleY(other) - middleY(box)];
+			SLOPES.forEach((slope, index) => {
+				support[index] += nearness * fade(Math.abs(rise - slope * run) / box.height, 0.05, 0.35);
+			});
+		}
+	}
+	return SLOPES[support.indexOf(Math.max(...support))];
 }
 
 /** How well `lower` stands under `upper` in its column, with room between them for a barcode. */

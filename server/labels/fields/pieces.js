@@ -44,7 +44,8 @@ function isInProse(text, caption, previous) {
 	const before = text.slice(previous?.end ?? 0, caption.start);
 	const after = text.slice(caption.end);
 	const wordsIn = (part) => countOf(part, /\b[A-Za-z]{2,}\b/g);
-	if (/\b(the|this|and|for|with|use|your|of|or|all|on)\s+$/i.test(before)) return true;
+	if (/\b(the|this|and|for|with|your|of|or|all|on|und|bitte|et|le|el)\s+$/i.test(before)) return true;
+	if (!hasDigit(after) && /^\s+[a-z]{3}/.test(after) && wordsIn(before) >= 1) return true;
 	if (!hasDigit(after) && wordsIn(after) >= 3 && wordsIn(before) >= 1) return true;
 	return caption.strength < WEAK && !previous && !hasDigit(before) && wordsIn(before) >= 2;
 }

@@ -1,4 +1,4 @@
-import { SURE } from "./confidence.js";
+import { SURE } from "../../../rules/assets.js";
 
 /**
  * Most photos hold some text, so one weak find does not make a label. It takes a captioned model or serial,
