@@ -44,7 +44,7 @@ export function barcodeFor(text, barcodes) {
 	return { text: longer.trim(), isWhole: false };
 }
 
-/** Candidates from barcodes whose printed value was not read: one by a caption, or a lone one that looks like a serial. */
+/** Candidates from barcodes whose printed value was not read, but which stand by a caption. */
 export function findInBarcodes(barcodes, pieces) {
 	const printed = pieces.filter((piece) => !piece.role);
 	return barcodes
@@ -54,8 +54,7 @@ export function findInBarcodes(barcodes, pieces) {
 			const value = { text: code.text, box: code };
 			const fit = ({ box }) => Math.max(besideFit(box, code), 0.9 * stackedFit(box, code), 0.8 * stackedFit(code, box));
 			const [caption] = pieces.filter((piece) => piece.role && fit(piece) > 0.6).sort((a, b) => fit(b) - fit(a));
-			const field = caption?.role === "model" ? "model" : "serial";
-			const weight = caption?.role === field ? 0.6 * caption.strength : 0.4;
-			return { field, value, score: weight * shapeScore(code.text, field) };
+			if (!caption || caption.role === "other") return [];
+			return { field: caption.role, value, score: 0.6 * caption.strength * shapeScore(code.text, caption.role) };
 		});
 }

@@ -1,5 +1,6 @@
+import { barcodeFor } from "./barcodes.js";
 import { WEAK } from "./captions.js";
-import { placesFor, rowSlope } from "./layout.js";
+import { besideFit, placesFor, rowSlope } from "./layout.js";
 import { isLikelyDecoy, shapeScore, valueIn } from "./shape.js";
 import { hasDigit, squash } from "./text.js";
 
@@ -24,7 +25,8 @@ function placeWeights(captions, placesOfCaptions) {
 }
 
 function linkOf(caption, { piece, place, fit }, weights) {
-	const position = fit * weights[place];
+	const followsAnother = place !== "inline" && piece.previous?.role;
+	const position = fit * weights[place] * (followsAnother ? 0.5 : 1);
 	if (caption.role === "other") return { caption, piece, place, score: position * (hasDigit(piece.text) ? 0.97 : 0.8) };
 	const value = valueIn(piece, caption.role);
 	// A bare word under a caption is more often the next row's caption than a value.
@@ -37,6 +39,12 @@ function linkOf(caption, { piece, place, fit }, weights) {
 		score: position * shapeScore(value.text, caption.role) * (isStrayWord ? 0.7 : 1),
 	};
 }
+
+/** A barcode on a caption's row stands for its printed value, wherever that is. */
+const placesByBarcode = (caption, barred) =>
+	barred
+		.map(({ piece, code }) => ({ piece, place: "beside", fit: 0.95 * besideFit(caption.box, code) }))
+		.filter(({ fit }) => fit > 0.7 && !caption.next);
 
 /**
  * Pairs captions with values, best pair first. A piece that another caption has taken is worth little to the rest,
@@ -76,10 +84,16 @@ function strengthOf({ role, strength }, value, captions) {
  * The values that captions point to, as `candidates` (`{ field, value, score, caption }`),
  * and the set of pieces that are `claimed` by any caption.
  */
-export function findCaptioned(pieces) {
+export function findCaptioned(pieces, barcodes) {
 	const captions = pieces.filter((piece) => piece.role);
 
-	const places = captions.map((caption) => placesFor(caption, pieces, rowSlope(pieces, caption.box)));
+	const barred = pieces.flatMap((piece) =>
+		barcodes.filter((code) => !piece.role && barcodeFor(piece.text, [code])).map((code) => ({ piece, code })),
+	);
+	const places = captions.map((caption) => [
+		...placesFor(caption, pieces, rowSlope(pieces, caption.box)),
+		...placesByBarcode(caption, barred),
+	]);
 	const weights = placeWeights(captions, places);
 	const links = settle(
 		captions.flatMap((caption, index) => places[index].map((place) => linkOf(caption, place, weights))),

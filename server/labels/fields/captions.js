@@ -115,7 +115,10 @@ function damagedCaptionAt(text, letters, first) {
 		if (key.length < DISTINCTIVE - 1 || !endsWord || LOOKALIKE_WORDS.has(key)) continue;
 		for (const [phrase, { role }] of LOOSE_PHRASES) {
 			const allowed = phrase.length >= 9 ? 2 : 1;
-			if (Math.abs(phrase.length - key.length) > allowed || (key.length > phrase.length && key[0] !== phrase[0]))
+			if (
+				Math.abs(phrase.length - key.length) > allowed ||
+				(key.length !== phrase.length && key[0] !== phrase[0] && key !== phrase.slice(1))
+			)
 				continue;
 			const edits = distance(phrase, key);
 			const fit = phrase.length - 3 * edits;

@@ -31,7 +31,7 @@ function rank(candidates, barcodes) {
  */
 export function chooseFields({ lines, barcodes }, maker) {
 	const pieces = splitColumns(findPieces(joinWords(lines)));
-	const { candidates, claimed } = findCaptioned(pieces);
+	const { candidates, claimed } = findCaptioned(pieces, barcodes);
 	const free = pieces.filter((piece) => !piece.role && !claimed.has(piece));
 	const all = [...candidates, ...findUncaptioned(free, { barcodes, maker }), ...findInBarcodes(barcodes, pieces)];
 	const [model, serial] = ["model", "serial"].map((field) =>

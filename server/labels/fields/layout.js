@@ -18,10 +18,11 @@ export function besideFit(caption, box, slope = 0) {
 	return fade(drift, 0.2, 1.25 + slack) * (0.8 + 0.2 * fade(gap, 3, 25));
 }
 
-/** How well `box` stands under a barcode, decoded or not, that is on the caption's row. */
+/** How well `box` stands to the right but off the row: under a barcode, or on a plate that curves. */
 function askewFit(caption, box) {
 	const drop = (middleY(box) - middleY(caption)) / Math.max(caption.height, box.height);
-	return box.x > right(caption) && drop > 0.8 ? fade(drop, 2, 5) : 0;
+	if (box.x < right(caption) || Math.abs(drop) < 0.7) return 0;
+	return drop > 0 ? fade(drop, 2, 5) : 0.9 * fade(-drop, 1.2, 2);
 }
 
 const SLOPES = Array.from({ length: 21 }, (_, step) => (step - 10) / 100);
@@ -70,21 +71,26 @@ export function distanceBetween(box, other) {
 
 const isCaptionOf = (caption, piece) => caption.role !== "other" && piece.role === caption.role;
 
-/** The pieces with a fit, up to the first that fits well: that one hides whatever lies beyond it. */
-function nearest(caption, pieces, fitOf, order) {
-	const found = [];
+/** How much of what lies beyond a piece it hides. A bare word may be a caption in a language that is not listed. */
+function opacityOf({ role, text }) {
+	if (role || /\d\S*\d/.test(text)) return 0.7;
+	return text.length > 2 ? 0.15 : 0;
+}
+
+const isRightOf = (box, other) => box.x > middleX(other) && middleX(box) > right(other);
+const isUnder = (box, other) => middleY(box) > bottom(other);
+const isAbove = (box, other) => isUnder(other, box);
+
+/** The runs of text that fit a place by `caption`, each less for the pieces that stand in the way. */
+function inSight(caption, pieces, fitOf, isBeyond) {
 	const fitting = pieces
 		.filter((piece) => piece.line !== caption.line && !isCaptionOf(caption, piece))
 		.map((piece) => ({ piece, fit: fitOf(piece.box) }))
-		.filter(({ fit }) => fit > 0.3)
-		.sort((a, b) => order(a.piece.box) - order(b.piece.box));
-	let clear = 1;
-	for (const { piece, fit } of fitting) {
-		if (!piece.role) found.push({ piece, fit: fit * clear });
-		// A bare word may be a caption in a language that is not listed, or bars read as letters.
-		if (fit > 0.72) clear *= piece.role || /\d\S*\d/.test(piece.text) ? 0.3 : 0.85;
-	}
-	return found;
+		.filter(({ fit }) => fit > 0.3);
+	const inTheWay = fitting.filter(({ fit }) => fit > 0.72).map(({ piece }) => piece);
+	const clearTo = ({ box }) =>
+		inTheWay.reduce((clear, other) => (isBeyond(box, other.box) ? clear * (1 - opacityOf(other)) : clear), 1);
+	return fitting.filter(({ piece }) => !piece.role).map(({ piece, fit }) => ({ piece, fit: fit * clearTo(piece) }));
 }
 
 /** The runs of text after a caption in its own line, up to the next caption. One with a figure hides the rest. */
@@ -102,24 +108,18 @@ function inline(caption) {
 export function placesFor(caption, pieces, slope) {
 	const { box, line } = caption;
 	const level = line.sideways ? [] : pieces.filter((piece) => !piece.line.sideways);
-	const search = (fitOf, order) => nearest(caption, level, fitOf, order);
+	const search = (fitOf, isBeyond) => inSight(caption, level, fitOf, isBeyond);
 	const isRowOpen = pieces.every(
 		(piece) => piece.line !== line || piece.start <= caption.start || !(piece.role || hasDigit(piece.text)),
 	);
+	// Rows can line up along a slope by chance, so a value that is level with its caption keeps the better claim.
+	const rowFit = (other) => Math.max(besideFit(box, other), 0.9 * besideFit(box, other, slope));
 	const places = {
 		inline: inline(caption),
-		beside: isRowOpen
-			? search(
-					(other) => besideFit(box, other, slope),
-					(other) => other.x,
-				)
-			: [],
-		askew: isRowOpen && caption.role !== "other" ? search((other) => askewFit(box, other), middleY) : [],
-		under: search((other) => stackedFit(box, other), middleY),
-		above: search(
-			(other) => stackedFit(other, box),
-			(other) => -middleY(other),
-		),
+		beside: isRowOpen ? search(rowFit, isRightOf) : [],
+		askew: isRowOpen && caption.role !== "other" ? search((other) => askewFit(box, other), isUnder) : [],
+		under: search((other) => stackedFit(box, other), isUnder),
+		above: search((other) => stackedFit(other, box), isAbove),
 	};
 	return Object.entries(places).flatMap(([place, found]) => found.map((one) => ({ ...one, place })));
 }

@@ -7,11 +7,12 @@ const RATING = new RegExp(`^(?:(?:AC|DC)?\\s?\\d{1,3}(?:[.,/~-]\\d{1,3})*\\s?(?:
 /** Ratings that no model number ends in, unlike "200-W" or "40A". */
 const PLAIN_RATING = /^(?:AC|DC)?(?:[1-6]\d\d(?:[/-]\d{3})*\s?V(?:AC|OLTS)?|[56]0(?:\/60)?\s?HZ|\d\s?PH)(?![A-Z]{2})/i;
 const DATE =
-	/^(?:\d{1,2}[./-]\d{1,2}[./-](?:19|20)?\d\d|(?:19|20)\d\d[./-]\d\d?(?:[./-]\d\d?)?|\d\d?[./-](?:19|20)\d\d)$/;
+	/^(?:\d{1,2}([./-])\d{1,2}\1(?:19|20)?\d\d|(?:19|20)\d\d[./-]\d\d?(?:[./-]\d\d?)?|\d\d?[./-](?:19|20)\d\d)$/;
 
 /** Numbers on a plate that are never its model or serial. */
 const DECOYS = [
 	RATING,
+	PLAIN_RATING,
 	DATE,
 	/^(?:ANSI?|CSA|CAN\/|UL|IEC|ISO|DIN|EN|BS|NSF|ASME|ASHRAE|AHRI|NFPA|NOM|VDE|CFR|ICES|NMB)[\s/-]*(?:STD|EN)?[\s.]*[A-Z]?\d/i,
 	/Z21\.|C22\.2|21CFR|^CE[\s-]?0\d{3}/i,
@@ -75,7 +76,7 @@ function modelShape(text, size, digits) {
 	const words = countOf(text, /\S+/g);
 	if (size < 2 || size > 32 || words > 5) return 0;
 	if (digits === 0 && /^[A-Z]+-[A-Z-]+$/.test(text)) return 0.7;
-	if (digits === 0) return size >= 3 && size <= 22 && words <= 3 && !PROSE.test(text) ? 0.5 : 0.1;
+	if (digits === 0) return size >= 3 && size <= 22 && words <= 3 && !PROSE.test(text) && /[A-Z]/.test(text) ? 0.5 : 0.1;
 	if (size === 2) return digits === 1 ? 0.6 : 0.4;
 	if (digits === size) return size === 3 || size > 12 ? 0.7 : 0.85;
 	if (/[a-z]{4,}.*\s.*[a-z]{4,}/.test(text)) return 0.75;
