@@ -39,6 +39,7 @@ describe("listed brands", () => {
 describe("names that are also words or places", () => {
 	cases([
 		[["Carrier"], "Carrier"],
+		[[null, "Carrier Corporebon"], "Carrier"],
 		[["YORK"], "York"],
 		[["WEG W22"], "WEG"],
 		[[null, "STATE INDUSTRIES, INC."], "State"],
@@ -77,6 +78,7 @@ describe("unlisted makers", () => {
 		[[null, "www.velmora.com"], "Velmora?"],
 		[["VELMORA", "Velmora Thermal Ltd."], "VELMORA"],
 		[["WESTON", "Weston Ltd."], "WESTON"],
+		[["PROD"], null],
 		[["WARNING"], null],
 		[["WATERHEATER"], null],
 	]);

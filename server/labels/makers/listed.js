@@ -24,6 +24,9 @@ const OWNER_LEAD =
 	/(?:DIVISION|DIV|SUBSIDIARY|MEMBER|PART|TRADEMARKS?|BRAND|COMPANY)OF(?:THE)?$|LICEN[SC]E(?:DBY|FROM)$/;
 const PART_WORDS = /COMPRESSOR|VALVE|CONTROL|THERMOSTAT|BURNER|ENGINE|REPLACE|POWEREDBY|EQUIPPED|COMPATIBLE|WORKSWITH/;
 
+const isLegalForm = (word) =>
+	SHORT_FORMS.has(word) || ["CORPORATION", "INDUSTRIES", "MANUFACTURING"].some((form) => distance(form, word) <= 3);
+
 /** How the words around a name use it. */
 function roleOf(before, after, nextWord, { ordinary }) {
 	if (OWNER_LEAD.test(before) || (/^AN?$/.test(before) && /^(?:COMPANY|BRAND|GROUP)/.test(after))) return "owner";
@@ -31,7 +34,7 @@ function roleOf(before, after, nextWord, { ordinary }) {
 	const opensTrade = before
 		? !ordinary && COMPANY_TAIL.test(after)
 		: COMPANY_TAIL.test(after) || PRODUCT_TAIL.test(after);
-	if (opensTrade || MAKER_LEAD.test(before) || LEGAL_TAIL.test(after) || SHORT_FORMS.has(nextWord)) return "company";
+	if (opensTrade || MAKER_LEAD.test(before) || LEGAL_TAIL.test(after) || isLegalForm(nextWord)) return "company";
 	// An emblem or a trade mark sign beside a logo is read as a stray letter.
 	if (before.length <= 1 && /^(?:.|TM)?$/.test(after)) return "logo";
 	if (PART_WORDS.test(before) || PART_WORDS.test(after)) return "part";

@@ -1,3 +1,4 @@
+import { findCaptions } from "../fields/captions.js";
 import { LEGAL_FORMS, namesCertifier, resemblesCommon, isCommon } from "./vocabulary.js";
 import { keyOf, wordsOf } from "./words.js";
 
@@ -47,6 +48,7 @@ function siteIn(text) {
 function logoIn(text) {
 	const name = text.replace(/[™®©]|^[^\p{Script=Latin}\d]+|^\S (?=\S{4})/gu, "").trim();
 	if (!/^\p{Script=Latin}[\p{Script=Latin}&.' -]{2,24}$/u.test(name)) return null;
+	if (findCaptions(name).some(({ start, end }) => end - start >= name.length - 1)) return null;
 	const words = wordsOf(name);
 	return words.length <= 3 && !resemblesCommon(words[0]) && !isCommon(words.join("")) ? tidy(name) : null;
 }

@@ -38,7 +38,7 @@ const PLATE_WORDS = list(`
 	fiber fibre optical ethernet port usb lan wan mac ssid password key version scan here home system alarm status
 	wiring waring warming warranty diagram vessel square generic minor classes tenant espresso simplex duplex construction
 	compliant certification conforms efficacy drain filter valve relief ground earth front rear top bottom side
-	spec cat catalog qc line panel lot batch ref rev encl des nom eff dom mfd fla rla lra cap press temp rise
+	prod spec cat catalog qc line panel lot batch ref rev encl des nom eff dom mfd fla rla lra cap press temp rise
 	china usa mexico canada germany italy france spain japan korea thailand taiwan turkey poland brazil vietnam india
 	american general national united states universal year years warranty property hotel asset tag inspected tel fax
 	de del la el le les en et y du des para pour por par con avec und fur mit der die das

@@ -5,8 +5,28 @@ import { tokensIn } from "./tokens.js";
 /** Where a stretch of a line's text stands on the page. */
 export function spanOf(line, start, end) {
 	const pitch = line.width / line.text.length;
-	const centre = (index) => line.chars?.[index]?.x ?? line.x + (index + 0.5) * pitch;
+	const centre = (index) => line.chars[index]?.x ?? line.x + line.width;
 	return { left: centre(start) - pitch / 2, right: centre(end - 1) + pitch / 2 };
+}
+
+/** Digits this many usual character steps apart belong to two cells of a table. */
+const CELL_GAP = 2.2;
+
+/** Puts back the spaces that OCR drops between figures: a row's number and its current, "3  0.38", read as 30.38. */
+function partFigures(line) {
+	const { text, chars, height } = line;
+	const steps = chars.slice(1).map((char, index) => char.x - chars[index].x);
+	const usual = steps.toSorted((a, b) => a - b)[Math.floor((steps.length - 1) / 2)];
+	const isParted = (index) =>
+		/^\d\d$/.test(text.slice(index, index + 2)) && steps[index] > Math.max(CELL_GAP * usual, 1.1 * height);
+	return {
+		...line,
+		text: text
+			.split("")
+			.map((character, index) => (isParted(index) ? `${character} ` : character))
+			.join(""),
+		chars: chars.flatMap((char, index) => (isParted(index) ? [char, char] : [char])),
+	};
 }
 
 /** A line with its cleaned `text`, its `tokens` placed on the page, and the `figures` among them. */
@@ -21,7 +41,7 @@ function toCell(line) {
 /** The lines as cells, moved up or down so that rows are level in a photo taken from one side. */
 export function toCells(lines) {
 	const slope = rowSlope(lines.map((line) => ({ line, box: line })));
-	return lines.map((line) => toCell({ ...line, y: line.y - slope * (line.x + line.width / 2) }));
+	return lines.map((line) => toCell({ ...partFigures(line), y: line.y - slope * (line.x + line.width / 2) }));
 }
 
 const middleOf = (cell) => cell.y + cell.height / 2;

@@ -13,7 +13,7 @@ import { valueOf } from "./values.js";
 const LEAST_CHARACTER_CONFIDENCE = 0.4;
 
 function isLegible({ cell, start, end }) {
-	return (cell.chars ?? [])
+	return cell.chars
 		.slice(start, end)
 		.every(({ confidence }, index) => !/\d/.test(cell.text[start + index]) || confidence >= LEAST_CHARACTER_CONFIDENCE);
 }

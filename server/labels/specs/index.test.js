@@ -68,6 +68,12 @@ test("captions keep their own figures when the rows slope", () => {
 	expect(readSpecs(sloped)).toEqual({ amps: "12", hp: "5", rpm: "1750", frequency: "60" });
 });
 
+test("figures of two columns that were read as one are parted", () => {
+	const { text, chars, ...box } = lineAt("3   0.38", 0, 1);
+	const merged = { ...box, text: "30.38", chars: chars.filter((_, index) => text[index] !== " ") };
+	expect(readSpecs([lineAt("AMPS", 4), merged])).toEqual({ amps: "0.38" });
+});
+
 describe("misreadings", () => {
 	cases([
 		["V0LTS 23O 6OH2 IPH", supply("230", "1", "60")],
@@ -75,6 +81,7 @@ describe("misreadings", () => {
 		["REFRIGERANT R-41OA", { refrigerant: "R-410A" }],
 		["VOLTS 730", {}],
 		["HERIZ 60", { frequency: "60" }],
+		["115V 29A", { voltage: "115" }],
 		["/2 HP", {}],
 		["115V 178A", { voltage: "115" }],
 	]);

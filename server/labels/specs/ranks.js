@@ -61,7 +61,10 @@ const CLUES = {
 	capacity: [
 		[CAPACITY, 2],
 		[/TOTAL|RATED|NOMINAL/, 0.5],
-		[/RECOVERY|FIRSTHOUR|WEIGHT|PESO|POIDS|GEWICHT|MASS|REFRIGERANT|FACTORYCHARGE|OIL|GAS(?!WATER)/, DECOY],
+		[
+			/RECOVERY|AIRFLOW|LUFTMENGE|FIRSTHOUR|WEIGHT|PESO|POIDS|GEWICHT|MASS|REFRIGERANT|FACTORYCHARGE|OIL|GAS(?!WATER)/,
+			DECOY,
+		],
 	],
 };
 
@@ -76,6 +79,13 @@ const LOOKALIKES = [
 	({ unit, context }, has) => unit === "L" && has("rpm") && !CAPACITY.test(context),
 	// On a plate with a current, 3W counts the supply's wires.
 	({ value }, has) => /^[234] W$/.test(value) && has("amps", /^\d\d/),
+	// No plug-in machine draws over 20 A, so 29 A at 115 V was 2.9.
+	({ key, value }, has) =>
+		key === "amps" &&
+		/^\d+$/.test(value) &&
+		value > 20 &&
+		has("voltage", /^1\d\d(?:[/-]1\d\d)?$/) &&
+		!has("voltage", /[2-6]\d\d/),
 	// Three-digit currents belong to three-phase machines; elsewhere a decimal point was lost.
 	({ key, value }, has) => key === "amps" && numbersOf(value).some((amps) => amps >= 100) && !has("phase", /3/),
 ];
