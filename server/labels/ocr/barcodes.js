@@ -17,11 +17,13 @@ export async function findBarcodes(photo, view) {
 	const scale = Math.min(2, Math.sqrt(MOST_PIXELS / (view.width * view.height)));
 	const [width, height] = [view.width, view.height].map((side) => Math.ceil(side * scale));
 	// A PGM file is the only way to hand zxing one byte for each pixel.
-	const pgm = Buffer.concat([Buffer.from(`P5 ${width} ${height} 255\n`), new Uint8Array(photo.grey(view, width, height).buffer)]);
+	const pgm = Buffer.concat([Buffer.from(`P5 ${width} ${height} 255\n`), photo.grey(view, width, height)]);
 	const found = await readBarcodes(pgm, { formats: FORMATS, tryInvert: false, textMode: "Plain" });
 	return found.map(({ text, format, position }) => ({
 		text,
 		format,
-		corners: Object.values(position).map(({ x, y }) => pointIn(view, x / scale - view.width / 2, y / scale - view.height / 2)),
+		corners: Object.values(position).map(({ x, y }) =>
+			pointIn(view, x / scale - view.width / 2, y / scale - view.height / 2),
+		),
 	}));
 }

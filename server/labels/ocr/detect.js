@@ -1,23 +1,49 @@
-import { enclose, grow, pointIn } from "./geometry.js";
+import { fitPatch } from "./fit.js";
+import { grow, pointIn } from "./geometry.js";
 
 /** The detector takes sizes in steps of this many pixels. */
 const STRIDE = 32;
-const TEXT_PIXEL = 0.25;
+/** From a photo's planes to the ImageNet scale that the detector was trained on. */
+const INPUT_GAIN = 2.2;
+const INPUT_OFFSET = 0.22;
 const TEXT_BLOB = 0.5;
+const TEXT_PIXEL = 0.25;
 /** The detector marks only the core of a line. This is PP-OCR's ratio for growing it back. */
 const UNCLIP = 1.6;
 
 /** The lines of text in `view` (a patch of the photo) when it is looked at `scale` times its size, as patches. */
-export async function detect(models, photo, view, scale) {
-	const [width, height] = [view.width, view.height].map((side) => Math.max(1, Math.round((side * scale) / STRIDE)) * STRIDE);
-	const { data } = await models.detector(photo.planes(view, width, height), width, height);
+export async function detect(models, photo, { view, scale }) {
+	const [width, height] = [view.width, view.height].map(
+		(side) => Math.max(1, Math.round((side * scale) / STRIDE)) * STRIDE,
+	);
+	const data = await textMap(models, photo, view, width, height);
 	const toPhoto = ([x, y]) => pointIn(view, (x / width - 0.5) * view.width, (y / height - 0.5) * view.height);
 	return findBlobs(data, width)
-		.filter(({ score, area }) => score >= TEXT_BLOB && area >= 10)
+		.filter(({ area, score }) => area >= 10 && score >= TEXT_BLOB)
 		.map(({ outline, score }) => {
-			const core = tightestPatch(outline.map(toPhoto), view.angle);
+			const core = fitPatch(outline.map(toPhoto), view.angle);
 			return { ...grow(core, (UNCLIP * core.width * core.height) / (2 * (core.width + core.height))), score };
 		});
+}
+
+/** Each pixel's probability of being text. The view is cut into overlapping bands, one for each thread. */
+async function textMap(models, photo, view, width, height) {
+	const map = new Float32Array(width * height);
+	const count = height < 8 * STRIDE ? 1 : models.threads;
+	const cut = (i) => Math.round((i * (height / STRIDE - 1)) / count) * STRIDE;
+	const fillBand = async (_, i) => {
+		const [top, bottom] = [cut(i), cut(i + 1) + STRIDE];
+		const [cx, cy] = pointIn(view, 0, ((top + bottom) / 2 / height - 0.5) * view.height);
+		const band = { ...view, cx, cy, height: (view.height * (bottom - top)) / height };
+		const planes = photo.planes(band, width, bottom - top);
+		for (let p = 0; p < planes.length; p++) planes[p] = planes[p] * INPUT_GAIN + INPUT_OFFSET;
+		const { data } = await models.detector({ planes, width, height: bottom - top });
+		const from = i === 0 ? 0 : STRIDE / 2;
+		const to = bottom - top - (i === count - 1 ? 0 : STRIDE / 2);
+		map.set(data.subarray(from * width, to * width), (top + from) * width);
+	};
+	await Promise.all(Array.from({ length: count }, fillBand));
+	return map;
 }
 
 /** The connected areas of a map of text probabilities, which is emptied on the way. */
@@ -49,17 +75,4 @@ function takeBlob(map, width, seed) {
 		outline.push([start - rowStart, y + 0.5], [end - rowStart, y + 0.5]);
 	}
 	return { outline, area, score: total / area };
-}
-
-/** The patch of least area round the points, found by trying angles from coarse to fine. */
-function tightestPatch(points, startAngle) {
-	let best = enclose(points, startAngle);
-	for (const step of [9, 1.5, 0.25].map((degrees) => (degrees * Math.PI) / 180)) {
-		const around = best.angle;
-		for (let i = -5; i <= 5; i++) {
-			const patch = enclose(points, around + i * step);
-			if (patch.width * patch.height < best.width * best.height) best = patch;
-		}
-	}
-	return best;
 }

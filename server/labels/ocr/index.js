@@ -1,31 +1,31 @@
 import { findBarcodes, loadBarcodeReader } from "./barcodes.js";
-import { align, turn } from "./geometry.js";
+import { readLines } from "./lines.js";
 import { locateText } from "./locate.js";
 import { loadModels } from "./models.js";
 import { Page } from "./page.js";
 import { Photo } from "./photo.js";
 import { measureQuality } from "./quality.js";
-import { recognise } from "./recognise.js";
+import { THREADS } from "./threads.js";
 
-export async function loadOcr({ modelDir, threads = 2 } = {}) {
-	const [models] = await Promise.all([loadModels({ modelDir, threads }), loadBarcodeReader()]);
-	return { read: (bytes) => readPage(models, bytes) };
+/** Loads the models. `read` gives a photo's Page; once its `signal` is aborted, it and that page's rereads reject. */
+export async function loadOcr({ modelDir, threads = THREADS } = {}) {
+	const [modelsFor] = await Promise.all([loadModels({ modelDir, threads }), loadBarcodeReader()]);
+	return { read: (bytes, { signal } = {}) => readPage(modelsFor(signal), bytes) };
 }
 
 async function readPage(models, bytes) {
 	const photo = await Photo.open(bytes);
-	const { view, patches } = await locateText(models, photo);
-	const readings = [];
-	for (const found of patches) {
-		const level = align(found, view.angle);
-		const ways = level.height > 1.8 * level.width ? [turn(level, 1), turn(level, -1)] : [level];
-		let best;
-		for (const patch of ways) {
-			const reading = { patch, ...(await recognise(models, photo, patch)) };
-			if (!best || reading.confidence > best.confidence) best = reading;
-		}
-		if (best.confidence > 0.4) readings.push(best);
-	}
-	const barcodes = await findBarcodes(photo, view);
-	return new Page({ models, photo, angle: view.angle, readings, barcodes, quality: measureQuality(photo, view, patches) });
+	const { view, lines } = await locateText(models, photo);
+	const [readings, barcodes] = await Promise.all([
+		readLines(models, photo, lines, view.angle),
+		findBarcodes(photo, view),
+	]);
+	return new Page({
+		models,
+		photo,
+		angle: view.angle,
+		readings,
+		barcodes,
+		quality: measureQuality(photo, view, lines),
+	});
 }

@@ -1,58 +1,77 @@
 import { detect } from "./detect.js";
-import { align, cornersOf, enclose, grow, quantile, turn } from "./geometry.js";
-import { recognise } from "./recognise.js";
-const P = (k, d) => Number(process.env[k] ?? d);
+import { mainAxis, readingDirection } from "./direction.js";
+import { clip, contains, cornersOf, enclose, grow, leanBetween, pointIn, quantile } from "./geometry.js";
 
-const lengthwise = (patch) => (patch.width >= patch.height ? patch : turn(patch, 1));
-const elongation = (patch) => patch.width / patch.height;
+/** The detector's time goes with its pixels. With fewer than this, the first look misses small print altogether. */
+const FIRST_PIXELS = 864 ** 2;
+/** When the first look finds next to nothing, the label may be tiny, and the whole photo is searched at this size. */
+const SEARCH_PIXELS = 1344 ** 2;
+const FEW_LINES = 3;
+const CLOSE_PIXELS = { least: 512 ** 2, most: 1152 ** 2 };
+const MOST_CLOSE_LOOKS = 2;
+const MOST_ZOOM = 2.5;
+/** Lines come out whole and apart from their neighbours at the `best` height, and begin to be lost under the `least`. */
+const LINE_HEIGHT = { least: 16, best: 24 };
+/** Text that leans by more radians than this is found better when it is turned level. */
+const MOST_LEAN = 0.2;
+/** A look that would magnify or cover less than this much more isn't worth its time. */
+const WORTHWHILE = 1.3;
+/** Round the text seen so far, in line heights. */
+const MARGIN = 6;
 
-/** The direction that most of the text runs in, give or take a half turn. */
-function mainAxis(patches) {
-	const lines = patches.map(lengthwise);
-	const weightOf = (line) => Math.min(elongation(line) - 1, 10) * Math.sqrt(line.height);
-	const offset = (line, angle) => Math.atan(Math.tan(line.angle - angle));
-	const near = (angle) => lines.filter((line) => Math.abs(offset(line, angle)) < 0.2);
-	const support = lines.map(({ angle }) => near(angle).reduce((sum, line) => sum + weightOf(line), 0));
-	const { angle } = lines[support.indexOf(Math.max(...support))];
-	return angle + quantile(near(angle), 0.5, (line) => offset(line, angle), weightOf);
-}
+const areaOf = (view) => view.width * view.height;
+const scaleFor = (view, pixels) => Math.min(MOST_ZOOM, Math.sqrt(pixels / areaOf(view)));
 
-/** Which way along `axis` the text reads: the starts of a few lines are read both ways until one way is clearly better. */
-async function readingDirection(models, photo, patches, axis) {
-	const samples = patches
-		.map((patch) => align(patch, axis))
-		.filter((patch) => elongation(patch) > 1.5)
-		.sort((a, b) => b.score * Math.min(elongation(b), 5) * Math.sqrt(Math.min(b.height, 40)) - a.score * Math.min(elongation(a), 5) * Math.sqrt(Math.min(a.height, 40)));
-	const legibility = async (patch) => (await recognise(models, photo, patch, 0.8)).chars.reduce((sum, { confidence }) => sum + confidence ** 4, 0);
-	let lead = 0;
-	for (const patch of samples.slice(0, 8)) {
-		const piece = { ...patch, width: Math.min(patch.width, 5 * patch.height) };
-		lead += (await legibility(piece)) - (await legibility(turn(piece, 2)));
-		if (Math.abs(lead) > P("LEAD", 10)) break;
-	}
-	return lead >= 0 ? axis : axis + Math.PI;
-}
-
+/**
+ * Finds the lines of text. The first look is at the whole photo. If the text is small or leans, a closer look follows
+ * at just that part, turned level. Gives the `lines`, and the `view` that holds them, whose angle is the reading direction.
+ */
 export async function locateText(models, photo) {
 	const { whole } = photo;
-	const scaleFor = (view, edge) => edge / Math.sqrt(view.width * view.height);
-	let rough = await detect(models, photo, whole, Math.min(1.5, scaleFor(whole, P("S1", 512))));
-	if (rough.length < 3) rough = await detect(models, photo, whole, Math.min(2, scaleFor(whole, 960)));
-	if (rough.length === 0) return { view: whole, patches: [] };
-	const axis = mainAxis(rough);
-	const small = quantile(rough, 0.25, (patch) => lengthwise(patch).height);
-	const around = grow(enclose(rough.flatMap(cornersOf), axis), P("M", 4) * small);
-	const angle = await readingDirection(models, photo, rough, Math.cos(axis) < 0 ? axis + Math.PI : axis);
-	const limit = enclose(cornersOf(whole), angle);
-	const a = enclose(cornersOf(around), angle);
-	const view = overlap(a, limit);
-	const scale = Math.min(P("TH", 26) / small, scaleFor(view, P("S2", 1024)));
-	const patches = await detect(models, photo, view, scale);
-	return { view, patches, rough, scale };
+	let look = { view: whole, scale: scaleFor(whole, FIRST_PIXELS) };
+	let lines = await detect(models, photo, look);
+	if (lines.length < FEW_LINES) {
+		look = { view: whole, scale: scaleFor(whole, SEARCH_PIXELS) };
+		lines = merge(await detect(models, photo, look), lines);
+	}
+	if (lines.length === 0) return { view: whole, lines };
+
+	let { angle, settled } = await readingDirection(models, photo, lines, mainAxis(lines));
+	for (let looks = 0; looks < MOST_CLOSE_LOOKS; looks++) {
+		const next = planLook(whole, lines, angle);
+		if (!improves(next, look)) break;
+		look = next;
+		lines = merge(await detect(models, photo, look), lines);
+		const axis = mainAxis(lines);
+		const lean = leanBetween(axis, angle);
+		if (settled && Math.abs(lean) < MOST_LEAN) angle += lean;
+		else ({ angle, settled } = await readingDirection(models, photo, lines, axis));
+	}
+	return { view: planLook(whole, lines, angle).view, lines };
 }
-import { rotate } from "./geometry.js";
-function overlap(a, b) {
-	const [p, q] = [a, b].map((patch) => rotate(patch.cx, patch.cy, -a.angle));
-	const corner = (sign, pick) => rotate(pick(p[0] + sign * a.width / 2, q[0] + sign * b.width / 2), pick(p[1] + sign * a.height / 2, q[1] + sign * b.height / 2), a.angle);
-	return enclose([corner(-1, Math.max), corner(1, Math.min)], a.angle);
+
+/** The look that would suit these lines best. */
+function planLook(whole, lines, angle) {
+	const smallPrint = quantile(lines, 0.25, (line) => line.height);
+	const text = grow(enclose(lines.flatMap(cornersOf), angle), MARGIN * smallPrint);
+	const wanted = Math.min(MOST_ZOOM, Math.max(LINE_HEIGHT.best / smallPrint, scaleFor(whole, FIRST_PIXELS)));
+	// A few lines may be all that has shown of a larger label.
+	const spare = Math.max(0, Math.sqrt(CLOSE_PIXELS.least) / wanted - Math.sqrt(areaOf(text)));
+	const view = clip(grow(text, spare / 2), whole);
+	return { view, scale: Math.min(wanted, scaleFor(view, CLOSE_PIXELS.most)), smallPrint };
+}
+
+function improves(next, last) {
+	const leans = Math.cos(next.view.angle - last.view.angle) < Math.cos(MOST_LEAN);
+	const tooSmall = next.smallPrint * last.scale < LINE_HEIGHT.least && next.scale > WORTHWHILE * last.scale;
+	return leans || tooSmall || areaOf(next.view) > WORTHWHILE * areaOf(last.view);
+}
+
+/** The lines of a closer look, and those of the earlier that it passed over. */
+function merge(closer, earlier) {
+	const touches = (a, b) => [-0.35, 0, 0.35].some((share) => contains(a, ...pointIn(b, share * b.width, 0)));
+	return [
+		...closer,
+		...earlier.filter((line) => !closer.some((other) => touches(line, other) || touches(other, line))),
+	];
 }

@@ -1,5 +1,5 @@
 import sharp from "sharp";
-import { align, contains, cornersOf, enclose, grow, pointIn, rotate } from "./geometry.js";
+import { align, contains, cornersOf, enclose, grow, pieceOf, pointIn, rotate } from "./geometry.js";
 import { recognise } from "./recognise.js";
 
 /** Each second reading frames the text differently: margins in line heights, and how far the line is stretched. */
@@ -28,19 +28,21 @@ export class Page {
 				sideways: Math.abs(Math.sin(patch.angle - angle)) > Math.SQRT1_2,
 			}))
 			.sort((a, b) => a.y - b.y || a.x - b.x);
-		this.barcodes = barcodes.map(({ corners, ...barcode }) => ({ ...barcode, ...this.#boxOf(enclose(corners, angle)) }));
+		this.barcodes = barcodes.map(({ corners, ...barcode }) => ({
+			...barcode,
+			...this.#boxOf(enclose(corners, angle)),
+		}));
 		this.quality = quality;
 	}
 
 	/** Other readings of a box, from different crops. Where they all agree with the first, it is rarely wrong. */
 	async reread(box) {
 		const patch = this.#patchOf(box);
-		const readings = [];
-		for (const { along, across, stretch } of REREADS) {
+		const readAgain = async ({ along, across, stretch }) => {
 			const crop = grow(patch, along * patch.height, across * patch.height);
-			readings.push(this.#inFrame(await recognise(this.#models, this.#photo, crop, stretch), crop));
-		}
-		return readings;
+			return this.#inFrame(await recognise(this.#models, this.#photo, crop, stretch), crop);
+		};
+		return Promise.all(REREADS.map(readAgain));
 	}
 
 	/** A small upright JPEG of a box, as a data URI. */
@@ -49,7 +51,9 @@ export class Page {
 		const patch = grow(text, text.height * 0.4, text.height * 0.2);
 		const scale = Math.min(CROP.width / patch.width, CROP.height / patch.height);
 		const [width, height] = [patch.width, patch.height].map((side) => Math.ceil(side * scale));
-		const jpeg = await sharp(this.#photo.rgb(patch, width, height), { raw: { width, height, channels: 3 } }).jpeg().toBuffer();
+		const jpeg = await sharp(this.#photo.rgb(patch, width, height), { raw: { width, height, channels: 3 } })
+			.jpeg()
+			.toBuffer();
 		return `data:image/jpeg;base64,${jpeg.toString("base64")}`;
 	}
 
@@ -66,19 +70,27 @@ export class Page {
 		return { x: x - width / 2, y: y - height / 2, width, height };
 	}
 
-	/** A box that lies on a line follows that line's own lean and direction. */
+	/** A box that lies on a line follows that line's own lean, curve and direction. */
 	#patchOf({ x, y, width, height }) {
 		const frame = this.#frame;
 		const [cx, cy] = pointIn(frame, x + (width - frame.width) / 2, y + (height - frame.height) / 2);
 		const level = { cx, cy, width: Math.max(width, 1), height: Math.max(height, 1), angle: frame.angle };
-		const offLine = (patch) => rotate(cx - patch.cx, cy - patch.cy, -frame.angle);
-		const [line] = this.#patches
-			.filter((patch) => contains(align(patch, frame.angle), cx, cy) || contains({ ...align(patch, frame.angle), angle: frame.angle }, cx, cy))
-			.sort((a, b) => Math.abs(offLine(a)[1]) - Math.abs(offLine(b)[1]));
-		if (!line) return level;
-		const leaning = align(line, frame.angle);
-		const [lineX, lineY] = pointIn(leaning, ...offLine(line));
-		return align({ ...level, cx: lineX, cy: lineY, angle: leaning.angle }, line.angle);
+		const [nearest] = this.#patches
+			.map((line) => ({
+				line,
+				leaning: align(line, frame.angle),
+				offset: rotate(cx - line.cx, cy - line.cy, -frame.angle),
+			}))
+			.filter(({ leaning }) => contains({ ...leaning, angle: frame.angle }, cx, cy))
+			.sort((a, b) => Math.abs(a.offset[1]) - Math.abs(b.offset[1]));
+		if (!nearest) return level;
+
+		const { line, leaning, offset } = nearest;
+		const [lineX, lineY] = pointIn(leaning, ...offset);
+		return align(
+			{ ...pieceOf(leaning, offset[0], level.width), cx: lineX, cy: lineY, height: level.height },
+			line.angle,
+		);
 	}
 
 	#inFrame({ text, confidence, chars }, patch) {

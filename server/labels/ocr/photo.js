@@ -4,6 +4,7 @@ import { pointIn } from "./geometry.js";
 /** Larger photos cost time to decode and read no better. */
 const LONGEST_EDGE = 2048;
 const CHANNELS = 3;
+const [RED, GREEN, BLUE] = [0, 1, 2];
 
 /** A decoded photo, from which patches are cut at any angle and scale. */
 export class Photo {
@@ -11,7 +12,10 @@ export class Photo {
 	#levels;
 
 	static async open(bytes) {
-		const image = (await openImage(bytes)).resize(LONGEST_EDGE, LONGEST_EDGE, { fit: "inside", withoutEnlargement: true });
+		const image = (await openImage(bytes)).resize(LONGEST_EDGE, LONGEST_EDGE, {
+			fit: "inside",
+			withoutEnlargement: true,
+		});
 		const { data, info } = await decoding(image.raw({ depth: "uchar" }).toBuffer({ resolveWithObject: true }));
 		return new Photo(data, info.width, info.height);
 	}
@@ -22,10 +26,10 @@ export class Photo {
 	}
 
 	/**
-	 * A patch resampled to `width` by `height`, as planes of blue, green and red from -1 to 1, which is what the
-	 * models take. Past the photo's edge, the edge's colour goes on.
+	 * A patch resampled to `width` by `height`, as a plane from -1 to 1 for each channel, by default as the
+	 * models take them. Past the photo's edge, the edge's colour goes on.
 	 */
-	planes(patch, width, height) {
+	planes(patch, width, height, channels = [BLUE, GREEN, RED]) {
 		const shrink = Math.min(patch.width / width, patch.height / height);
 		const depth = Math.max(0, Math.floor(Math.log2(shrink) + 0.25));
 		const source = this.#level(depth);
@@ -33,27 +37,31 @@ export class Photo {
 			pointIn(patch, ((column + 0.5) / width - 0.5) * patch.width, ((row + 0.5) / height - 0.5) * patch.height).map(
 				(position) => position / 2 ** depth - 0.5,
 			);
-		const planes = new Float32Array(CHANNELS * width * height);
-		for (let row = 0; row < height; row++) sampleRow(source, at(0, row), at(width, row), planes, row * width, width);
+		const planes = new Float32Array(channels.length * width * height);
+		// A curved patch is followed in short straight runs.
+		const run = patch.curve ? 32 : width;
+		for (let row = 0; row < height; row++) {
+			for (let from = 0; from < width; from += run) {
+				const to = Math.min(width, from + run);
+				const [start, end] = [at(from, row), at(to, row)];
+				for (const [plane, channel] of channels.entries()) {
+					const offset = (plane * height + row) * width;
+					sampleRun(source, channel, start, end, planes.subarray(offset + from, offset + to));
+				}
+			}
+		}
 		return planes;
 	}
 
-	/** A patch as grey levels from 0 to 255. */
+	/** A patch as grey levels from 0 to 255. Green stands in for brightness, at a third of the work. */
 	grey(patch, width, height) {
-		const planes = this.planes(patch, width, height);
-		const grey = new Uint8ClampedArray(width * height);
-		const size = grey.length;
-		for (let i = 0; i < size; i++) grey[i] = (planes[i] + 2 * planes[size + i] + planes[2 * size + i] + 4) * 31.875;
-		return grey;
+		return toBytes(this.planes(patch, width, height, [GREEN]));
 	}
 
 	/** A patch as interleaved red, green and blue bytes. */
 	rgb(patch, width, height) {
-		const planes = this.planes(patch, width, height);
-		const size = width * height;
-		return new Uint8ClampedArray(planes.length).map(
-			(_, i) => (planes[(2 - (i % CHANNELS)) * size + Math.floor(i / CHANNELS)] + 1) * 127.5,
-		);
+		const planes = toBytes(this.planes(patch, width, height, [RED, GREEN, BLUE]));
+		return planes.map((_, i) => planes[(i % CHANNELS) * width * height + Math.floor(i / CHANNELS)]);
 	}
 
 	#level(depth) {
@@ -61,27 +69,31 @@ export class Photo {
 	}
 }
 
-/** Fills one row of the planes by bilinear sampling along a line of the source. */
-function sampleRow({ data, width, height }, [startX, startY], [endX, endY], planes, offset, count) {
-	const size = planes.length / CHANNELS;
-	const stepX = (endX - startX) / count;
-	const stepY = (endY - startY) / count;
+function toBytes(planes) {
+	const bytes = new Uint8Array(planes.length);
+	for (let i = 0; i < planes.length; i++) bytes[i] = planes[i] * 127.5 + 128;
+	return bytes;
+}
+
+/** Fills `run` with one channel, by bilinear sampling along a line of the source. */
+function sampleRun({ data, width, height }, channel, [startX, startY], [endX, endY], run) {
+	const stepX = (endX - startX) / run.length;
+	const stepY = (endY - startY) / run.length;
 	const right = width > 1 ? CHANNELS : 0;
 	const down = height > 1 ? width * CHANNELS : 0;
-	for (let i = 0; i < count; i++) {
-		const x = Math.max(0, Math.min(width - 1.001, startX + i * stepX));
-		const y = Math.max(0, Math.min(height - 1.001, startY + i * stepY));
+	for (let i = 0; i < run.length; i++) {
+		const x = clamp(startX + i * stepX, width - 1.001);
+		const y = clamp(startY + i * stepY, height - 1.001);
 		const column = x | 0;
 		const row = y | 0;
-		const fx = x - column;
-		const fy = y - row;
-		for (let channel = 0, p = (row * width + column) * CHANNELS; channel < CHANNELS; channel++, p++) {
-			const top = data[p] + (data[p + right] - data[p]) * fx;
-			const bottom = data[p + down] + (data[p + down + right] - data[p + down]) * fx;
-			planes[(2 - channel) * size + offset + i] = (top + (bottom - top) * fy) * (1 / 127.5) - 1;
-		}
+		const p = (row * width + column) * CHANNELS + channel;
+		const top = data[p] + (data[p + right] - data[p]) * (x - column);
+		const bottom = data[p + down] + (data[p + down + right] - data[p + down]) * (x - column);
+		run[i] = (top + (bottom - top) * (y - row)) * (1 / 127.5) - 1;
 	}
 }
+
+const clamp = (position, last) => (position < 0 ? 0 : position > last ? last : position);
 
 /** Averages each two by two pixels, so that shrinking doesn't drop thin strokes. */
 function halve(source) {

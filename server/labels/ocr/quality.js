@@ -11,7 +11,11 @@ const BURNT_OUT = 250;
 export function measureQuality(photo, view, patches) {
 	const grey = photo.grey(view, SAMPLE_EDGE, SAMPLE_EDGE).sort();
 	const levelAt = (levels, share) => levels[Math.floor(share * (levels.length - 1))];
-	const middle = { ...view, width: Math.min(view.width, 3 * SAMPLE_EDGE), height: Math.min(view.height, 3 * SAMPLE_EDGE) };
+	const middle = {
+		...view,
+		width: Math.min(view.width, 3 * SAMPLE_EDGE),
+		height: Math.min(view.height, 3 * SAMPLE_EDGE),
+	};
 	const detail = photo.grey(middle, SAMPLE_EDGE, SAMPLE_EDGE);
 	const steps = detail.map((level, i) => (i % SAMPLE_EDGE ? Math.abs(level - detail[i - 1]) : 0)).sort();
 	const contrast = levelAt(detail.sort(), 0.995) - levelAt(detail, 0.005);

@@ -26,7 +26,8 @@ process.on("message", async ({ photo, cancel }) => {
 });
 
 // The channel closes however the server ends, even by SIGKILL.
-process.on("disconnect", () => process.exit());
+// A normal exit aborts, with a core dump, if a model is running on another thread.
+process.on("disconnect", () => process.kill(process.pid, "SIGKILL"));
 // Ctrl-C reaches the whole process group, but the server finishes its scans first and then ends this process.
 process.on("SIGINT", () => {});
 

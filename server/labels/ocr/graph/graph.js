@@ -67,7 +67,8 @@ export class Graph {
 	/** Puts new nodes, each `{ opType, input, output, floats, ints }`, where the last of the old ones stood. */
 	replace(oldNodes, newNodes) {
 		const { graph } = this.#model;
-		const attributes = (values = {}, describe) => Object.entries(values).map(([name, value]) => ({ name, ...describe(value) }));
+		const attributes = (values = {}, describe) =>
+			Object.entries(values).map(([name, value]) => ({ name, ...describe(value) }));
 		const made = newNodes.map(({ floats, ints, ...node }) =>
 			create(NodeProtoSchema, {
 				...node,
