@@ -3,7 +3,10 @@ import { drawnPlate, lineAt } from "../testing/drawn-plate.js";
 import { readLabel } from "./read-label.js";
 
 const read = (page) => readLabel({ read: async () => page }, Buffer.alloc(0));
-const rereadAs = (page, ...texts) => ({ ...page, reread: async () => texts.map((text) => lineAt(text)) });
+const rereadAs = (page, ...texts) => ({
+	...page,
+	reread: async () => texts.map((text) => lineAt(text, "SERIAL ".length)),
+});
 
 test("a clear plate is read whole, with no doubts", async () => {
 	const reply = await read(
@@ -52,6 +55,14 @@ test("the barcode of the next unit in sequence does not change a serial", async 
 test("reads that disagree make a doubt", async () => {
 	const reply = await read(rereadAs(drawnPlate("SERIAL H1234567"), "H1234561", "H1284567"));
 	expect(reply.doubts.serial.alternatives).toEqual(["H1234561", "H1284567"]);
+});
+
+test("the end of the caption, caught by a further read, makes no doubt", async () => {
+	const page = {
+		...drawnPlate("SERIAL:H1234567"),
+		reread: async () => [lineAt("1H1234567", 6), lineAt("H1234567", 7)],
+	};
+	expect((await read(page)).doubts).toEqual({});
 });
 
 test("two serials with equal claims make a doubt", async () => {

@@ -36,11 +36,10 @@ export function drawnPlate(...rows) {
 			.map(({ text, x, y, width, height }) => ({ text: text.slice(2, -2), format: "Code128", x, y, width, height })),
 		quality: { textHeight: LINE_HEIGHT, sharpness: 1, brightness: 0.6, glare: 0 },
 		async reread(box) {
-			const isInside = ({ x }) => x > box.x && x < box.x + box.width;
-			const inside = lines
-				.filter(({ y }) => y === box.y)
-				.flatMap(({ text, chars }) => text.split("").filter((_, index) => isInside(chars[index])));
-			return [lineAt(inside.join("")), lineAt(inside.join(""))];
+			const line = lines.findLast(({ x, y }) => y === box.y && x <= box.x);
+			const isInside = (_, index) => line.chars[index].x > box.x && line.chars[index].x < box.x + box.width;
+			const reading = { text: line.text.split("").filter(isInside).join(""), chars: line.chars.filter(isInside) };
+			return [reading, reading];
 		},
 		crop: async ({ x, y }) => `data:image/jpeg;at=${x},${y}`,
 	};

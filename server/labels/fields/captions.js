@@ -114,7 +114,7 @@ function damagedCaptionAt(text, letters, first) {
 		const endsWord = breaksAt(text, end) || /^\D\d/.test(text.slice(end - 1));
 		if (key.length < DISTINCTIVE - 1 || !endsWord || LOOKALIKE_WORDS.has(key)) continue;
 		for (const [phrase, { role }] of LOOSE_PHRASES) {
-			const allowed = phrase.length >= 9 ? 2 : 1;
+			const allowed = phrase.length >= 9 || (phrase.length === 8 && key[0] === phrase[0]) ? 2 : 1;
 			if (
 				Math.abs(phrase.length - key.length) > allowed ||
 				(key.length !== phrase.length && key[0] !== phrase[0] && key !== phrase.slice(1))

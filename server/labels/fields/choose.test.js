@@ -151,6 +151,12 @@ describe("decoys", () => {
 			null,
 		],
 		["a blank serial above a part number", ["MODEL  AB-100", "SERIAL", "PART NO. 12345678"], "AB-100", null],
+		[
+			"another product's model",
+			["MODEL NUMBER", "AZ45E09DAB", "", "AIR CONDITIONER.USEWITH MODEL RAB71 WALL CASE"],
+			"AZ45E09DAB",
+			null,
+		],
 		["prose with no spaces", ["WHENORDERINGPARTSGIVEMODELANDSERIALNUMBER"], null, null],
 		["a state that reads like M/N", ["Plymouth, MN 55441"], null, null],
 		["flue types and a gas category", ["Type C13, C33, C53", "Cat. II2H3P"], null, null],

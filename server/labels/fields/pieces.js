@@ -44,7 +44,8 @@ function isInProse(text, caption, previous) {
 	const before = text.slice(previous?.end ?? 0, caption.start);
 	const after = text.slice(caption.end);
 	const wordsIn = (part) => countOf(part, /\b[A-Za-z]{2,}\b/g);
-	if (/\b(the|this|and|for|with|your|of|or|all|on|und|bitte|et|le|el)\s+$/i.test(before)) return true;
+	if (/\b(the|this|and|for|with|your|of|or|all|on|und|bitte|et|le|el)\s+$|(with|usefor)\s*$/i.test(before)) return true;
+	if (wordsIn(before) >= 3 && /\d\S*( [A-Za-z]{3,}){2}/.test(after) && caption.role === "model") return true;
 	if (!hasDigit(text) && /^[a-z]/.test(text[caption.start]) && wordsIn(text) >= 6) return true;
 	if (!hasDigit(after) && /^\s+[a-z]{3}/.test(after) && wordsIn(before) >= 1) return true;
 	if (!hasDigit(after) && wordsIn(after) >= 3 && wordsIn(before) >= 1) return true;

@@ -11,9 +11,17 @@ const isSignificant = (character) => squash(character) !== "";
 /** A value as one reading of it: its text, and the recogniser's view of each character. */
 const readingOf = ({ text, line, start, end }) => ({ text, chars: line.chars.slice(start, end) });
 
-/** The value within a second read of its box, which may have caught the end of the caption too. */
+/** The value within a second read of its box, without what that caught of its neighbours in the line. */
 function valueInReread(reread, first, field) {
-	const line = { ...first.box, ...reread, height: first.box.height };
+	const { x, width, height } = first.box;
+	const from = first.start > 0 ? x + 0.05 * height : -Infinity;
+	const to = first.end < first.line.text.length ? x + width - 0.05 * height : Infinity;
+	const isInside = (_, index) => reread.chars[index].x > from && reread.chars[index].x < to;
+	const line = {
+		...first.box,
+		text: reread.text.split("").filter(isInside).join(""),
+		chars: reread.chars.filter(isInside),
+	};
 	const apart = ({ text }) => distance(squash(text), squash(first.text));
 	const values = findPieces([line]).flatMap((piece) => (piece.role ? [] : valueIn(piece, field)));
 	const [closest] = values.sort((a, b) => apart(a) - apart(b));
