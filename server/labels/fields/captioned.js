@@ -50,7 +50,7 @@ const placesByBarcode = (caption, barred) =>
  * Pairs captions with values, best pair first. A piece that another caption has taken is worth little to the rest,
  * which is how a part number stays out of the model; and so is a second piece to a caption that has its value.
  */
-function settle(links) {
+function pairOff(links) {
 	const owners = new Map();
 	const answered = new Map();
 	return links
@@ -95,7 +95,7 @@ export function findCaptioned(pieces, barcodes) {
 		...placesByBarcode(caption, barred),
 	]);
 	const weights = placeWeights(captions, places);
-	const links = settle(
+	const links = pairOff(
 		captions.flatMap((caption, index) => places[index].map((place) => linkOf(caption, place, weights))),
 	);
 	return {

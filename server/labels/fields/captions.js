@@ -52,19 +52,23 @@ function standsAsCaption(text, start, end, entry, followsCaption) {
 	const [before, after] = [text[start - 1] ?? " ", text.slice(end)];
 	const size = lettersOf(printed).length;
 	const digits = countOf(printed, /\d/g) - countOf(entry.phrase, /\d/g);
+	// A figure may stand for a letter, as in "M0DEL", where the caption is long or punctuated.
 	const spareDigits = Number(size >= DISTINCTIVE) + Number(/^[.:：]/.test(after) && size >= 3);
 	if (digits > spareDigits) return false;
+	// The start of a longer word: "Modelling".
 	if (/^[a-z]{2}|^[a-z]\b/.test(after) && /[a-z]$/.test(printed)) return false;
 
 	const opens = followsCaption || /[^A-Za-z\d/-]/.test(before) || (before === "/" && size >= 3 && !/\d/.test(after[0]));
 	const punctuated = /^\.?\s?[:：#]/.test(after);
 	const isField = entry.role !== "other" && entry.strength === 1;
 	const isOwnWord = /^[A-Z][a-z]{2}/.test(printed) && /[A-Z\d]/.test(before);
+	// The longer the caption, the less it needs a space before and after it.
 	if (size >= 4 && (punctuated || isOwnWord)) return !/[a-z]{2}/.test(before + printed[0]);
 	if (size >= DISTINCTIVE + (isField ? 0 : 1)) return opens || isField || !/[A-Za-z]/.test(before);
 	if (/^[SMP]\/N/i.test(printed)) return opens || punctuated || breaksAt(text, end) || /\d/.test(before);
 	// Two bare letters within a line are more often a state or a word: "Minneapolis, MN 55440".
 	if (isField && /^[A-Z]{2}$/i.test(printed)) return punctuated ? opens : start === 0 && /^(\W|$)/.test(after);
+	// Touching the value before it: "642499SER.5827".
 	if (!opens) return size >= 3 && /\d/.test(before) && (punctuated || (isField && /^(\.|\d{4})/.test(after)));
 	if (punctuated || /^($|[\s.,;(]|\/\s?[A-Za-z]{3})/.test(after)) return true;
 	// Touching its value: "TypUPS25", "SER4021", "VOLTS230".
@@ -100,6 +104,16 @@ function exactCaptionAt(text, letters, first, followsCaption) {
 	return best;
 }
 
+/** How well `key` passes for a damaged `phrase`, or 0. A longer phrase may take more damage, except at its start. */
+function looseFit(key, phrase) {
+	const startsAlike = key[0] === phrase[0];
+	const allowed = phrase.length >= (startsAlike ? 8 : 9) ? 2 : 1;
+	if (Math.abs(phrase.length - key.length) > allowed) return 0;
+	if (!startsAlike && key.length !== phrase.length && key !== phrase.slice(1)) return 0;
+	const edits = distance(phrase, key);
+	return edits <= allowed ? phrase.length - 3 * edits : 0;
+}
+
 /** A model or serial caption with a letter or two misread, such as "SERNC" or "Seral Numbcr". */
 function damagedCaptionAt(text, letters, first) {
 	const start = letters[first].index;
@@ -114,15 +128,8 @@ function damagedCaptionAt(text, letters, first) {
 		const endsWord = breaksAt(text, end) || /^\D\d/.test(text.slice(end - 1));
 		if (key.length < DISTINCTIVE - 1 || !endsWord || LOOKALIKE_WORDS.has(key)) continue;
 		for (const [phrase, { role }] of LOOSE_PHRASES) {
-			const allowed = phrase.length >= 9 || (phrase.length === 8 && key[0] === phrase[0]) ? 2 : 1;
-			if (
-				Math.abs(phrase.length - key.length) > allowed ||
-				(key.length !== phrase.length && key[0] !== phrase[0] && key !== phrase.slice(1))
-			)
-				continue;
-			const edits = distance(phrase, key);
-			const fit = phrase.length - 3 * edits;
-			if (edits <= allowed && fit > (best?.fit ?? 0)) best = { role, strength: DAMAGED, start, end, fit };
+			const fit = looseFit(key, phrase);
+			if (fit > (best?.fit ?? 0)) best = { role, strength: DAMAGED, start, end, fit };
 		}
 	}
 	return best;

@@ -160,6 +160,7 @@ describe("decoys", () => {
 		["prose with no spaces", ["WHENORDERINGPARTSGIVEMODELANDSERIALNUMBER"], null, null],
 		["a state that reads like M/N", ["Plymouth, MN 55441"], null, null],
 		["flue types and a gas category", ["Type C13, C33, C53", "Cat. II2H3P"], null, null],
+		["captions a letter or two from SERIAL NO. and MOD. NO.", ["SEAL NO. 186862LF", "MOLD NO. 7741"], null, null],
 		["a service factor", ["SER. FACT. 1.15", "SER.F 1.25"], null, null],
 		[
 			"addresses, files and standards",

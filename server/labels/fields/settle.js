@@ -32,7 +32,7 @@ const weakestIn = ({ text, chars }) =>
 	Math.min(1, ...chars.filter((_, index) => isSignificant(text[index])).map(({ confidence }) => confidence));
 
 /** The places of an O, I or l among figures, where the same print is more often a 0 or a 1. */
-export const suspectPlaces = (text) =>
+const suspectPlaces = (text) =>
 	[...text.matchAll(/(?<=\d)[OoIl]|[OoIl](?=\d)|(?<=\d[-./]?[A-Z]{0,2})O(?![A-Z]{2})/g)].map(({ index }) => index);
 
 /** The reading with most weight behind it. One that has a figure where another has its look-alike letter counts more. */
@@ -72,8 +72,9 @@ function respellings({ text, chars }) {
  */
 export async function settleValue(page, { field, value }) {
 	const code = barcodeFor(value.text, page.barcodes);
-	if (code?.isWhole || !value.line)
-		return { text: respell(value.text, code?.text ?? value.text), spellings: [value.text], byBarcode: true };
+	const isPrinted = Boolean(value.line);
+	if (!isPrinted) return { text: value.text, spellings: [], byBarcode: true };
+	if (code?.isWhole) return { text: respell(value.text, code.text), spellings: [value.text], byBarcode: true };
 
 	const rereads = await page.reread(value.box);
 	const readings = [readingOf(value), ...rereads.map((reread) => valueInReread(reread, value, field))];
