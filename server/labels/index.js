@@ -2,15 +2,12 @@ import { LIMITS } from "../../rules/limits.js";
 import { AppError } from "../platform/errors.js";
 import { ReaderProcess } from "./process/reader-process.js";
 
-/** Far longer than a scan takes on a busy machine, so only a hang reaches it. */
-const HANG_MS = 60_000;
-
 /**
  * The label reader. Inference blocks its event loop and can abort its process, so it runs in a child, one scan at a
  * time. `read` rejects with an AppError, or with the signal's reason when it is cancelled.
  */
-export function createLabelReader({ modelDir, hangMs = HANG_MS } = {}) {
-	const child = new ReaderProcess({ modelDir, hangMs });
+export function createLabelReader({ modelDir } = {}) {
+	const child = new ReaderProcess(modelDir);
 	const waiting = new Set();
 	let working = false;
 

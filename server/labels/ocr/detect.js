@@ -3,9 +3,12 @@ import { grow, pointIn } from "./geometry.js";
 
 /** The detector takes sizes in steps of this many pixels. */
 const STRIDE = 32;
+/** Each thread keeps the memory of the largest input that it has had. */
+const BAND_PIXELS = 450_000;
 /** From a photo's planes to the ImageNet scale that the detector was trained on. */
 const INPUT_GAIN = 2.2;
 const INPUT_OFFSET = 0.22;
+/** The probability at which a pixel counts as text, and the mean that its blob needs. */
 const TEXT_BLOB = 0.5;
 const TEXT_PIXEL = 0.25;
 /** The detector marks only the core of a line. This is PP-OCR's ratio for growing it back. */
@@ -26,10 +29,10 @@ export async function detect(models, photo, { view, scale }) {
 		});
 }
 
-/** Each pixel's probability of being text. The view is cut into overlapping bands, one for each thread. */
+/** Each pixel's probability of being text. The view is cut into overlapping bands, which the threads share. */
 async function textMap(models, photo, view, width, height) {
 	const map = new Float32Array(width * height);
-	const count = height < 8 * STRIDE ? 1 : models.threads;
+	const count = height < 8 * STRIDE ? 1 : models.threads * Math.ceil(map.length / models.threads / BAND_PIXELS);
 	const cut = (i) => Math.round((i * (height / STRIDE - 1)) / count) * STRIDE;
 	const fillBand = async (_, i) => {
 		const [top, bottom] = [cut(i), cut(i + 1) + STRIDE];

@@ -31,5 +31,8 @@ process.on("disconnect", () => process.kill(process.pid, "SIGKILL"));
 // Ctrl-C reaches the whole process group, but the server finishes its scans first and then ends this process.
 process.on("SIGINT", () => {});
 
-await loading;
-send({ loaded: true });
+// If the models can't be loaded, the process stays, so that each scan is told why.
+loading.then(
+	() => send({ loaded: true }),
+	(error) => console.error(`The label reader cannot load its models: ${error.message}`),
+);

@@ -3,19 +3,19 @@ import { once } from "node:events";
 import { AppError } from "../../platform/errors.js";
 
 const ENTRY = new URL("./child.js", import.meta.url);
+/** Far longer than a scan takes on a busy machine, so only a hang reaches it. */
+const HANG_MS = 60_000;
 
 /** The server's side of the child process that reads labels: one scan at a time, and a new child after a crash or hang. */
 export class ReaderProcess {
 	#modelDir;
-	#hangMs;
 	#child;
 	#closed = false;
 	/** Ends the scan in hand, given the child's reply. */
 	#settle;
 
-	constructor({ modelDir, hangMs }) {
+	constructor(modelDir) {
 		this.#modelDir = modelDir;
-		this.#hangMs = hangMs;
 		this.#start();
 	}
 
@@ -30,7 +30,7 @@ export class ReaderProcess {
 		// A failed send means that the child has gone, which its exit reports.
 		const send = (message) => child.send(message, () => {});
 		const cancel = () => send({ cancel: true });
-		const watchdog = setTimeout(() => child.kill("SIGKILL"), this.#hangMs);
+		const watchdog = setTimeout(() => child.kill("SIGKILL"), HANG_MS);
 		signal?.addEventListener("abort", cancel);
 
 		const { label, refusal, fault } = await new Promise((resolve) => {
