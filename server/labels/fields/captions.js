@@ -82,10 +82,14 @@ function standsAsCaption(text, start, end, entry, followsCaption) {
  */
 function takesFromValue(text, shorter, longer, followsCaption) {
 	const extra = text.slice(shorter.end, longer.end);
-	if (/^\s*[:#]/.test(extra)) return true;
+	if (/[:#]|^\W.*\d.*\d|^\W.*-\d/.test(extra)) return true;
 	if (breaksAt(text, longer.end) && text[longer.end] !== "-") return false;
 	if (/^[.\s]*NO$/i.test(extra) || /NUM[BM]ER$/i.test(text.slice(0, longer.end))) return false;
-	if (extra.length > 3 || (shorter.end - shorter.start < DISTINCTIVE && !breaksAt(text, shorter.end))) return false;
+	if (
+		/[A-Za-z]{4}|\w\W+\w\w/.test(extra) ||
+		(shorter.end - shorter.start < DISTINCTIVE && !breaksAt(text, shorter.end))
+	)
+		return false;
 	return breaksAt(text, shorter.end) || !(followsCaption || extra === "O" || /È/.test(text));
 }
 

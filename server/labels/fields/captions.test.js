@@ -7,6 +7,9 @@ const found = (text) => findCaptions(text).map(({ role, start, end }) => `${role
 test.each([
 	["MODEL/MODÈLE: AB12", ["model MODEL/MODÈLE"]],
 	["MODEL/MODELEAB12", ["model MODEL/MODELE"]],
+	["Mod.:E-1510", ["model Mod"]],
+	["MOD. EL200", ["model MOD"]],
+	["MOD. E-1 B", ["model MOD"]],
 	["MODEL E50", ["model MODEL"]],
 	["M0DEL N0. AB12", ["model M0DEL N0"]],
 	["NUMERODESERIE12345", ["serial NUMERODESERIE"]],

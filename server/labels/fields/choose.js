@@ -6,7 +6,7 @@ import { foldLookalikes, squash } from "./text.js";
 import { findUncaptioned } from "./uncaptioned.js";
 
 /** Under this score a candidate would be a guess, and the field stays empty. */
-const WEAKEST = 0.38;
+const WEAKEST = 0.4;
 
 const identity = ({ value }) => foldLookalikes(squash(value.text));
 

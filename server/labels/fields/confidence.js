@@ -9,7 +9,7 @@ function along(points, x) {
 
 // Each curve turns one measure into the share of fields that it leaves right. docs/label-reader.md has the check.
 const BY_SCORE = [
-	[0.38, 0.5],
+	[0.4, 0.55],
 	[0.66, 0.78],
 	[0.72, 0.9],
 	[0.9, 0.99],
@@ -26,8 +26,8 @@ const BY_AGREEMENT = [
 ];
 const BY_WEAKEST_CHARACTER = [
 	[0.4, 0.55],
-	[0.75, 0.8],
-	[0.9, 0.95],
+	[0.86, 0.8],
+	[0.92, 0.95],
 	[0.98, 0.99],
 ];
 const WHEN_SUSPECT = 0.6;

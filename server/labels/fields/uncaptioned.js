@@ -22,9 +22,9 @@ function modelLikeness(text) {
 	const digits = countOf(text, /\d/g);
 	if (length < 4 || length > 24 || digits === length || /[,:=%°]/.test(text)) return 0;
 	if (/\d{8}/.test(text.replaceAll(" ", ""))) return 0.3;
-	if (/[a-z]{3}/.test(text)) return 0.85;
+	if (/[a-z]{3}/.test(text)) return 0.88;
 	return (
-		(/^\d?[A-Z]/.test(text) ? 0.9 : 0.75) +
+		(/^\d?[A-Z]|^\d\d[A-Z]{2}/.test(text) ? 0.9 : 0.75) +
 		(/[A-Z\d]-[A-Z\d]/.test(text) ? 0.1 : 0) -
 		(length < 5 ? 0.15 : 0) -
 		(countOf(text, /\S+/g) > 2 ? 0.05 : 0)
@@ -35,7 +35,11 @@ function serialLikeness(text) {
 	const { length } = squash(text);
 	const digits = countOf(text, /\d/g);
 	if (length < 7 || length > 30 || digits / length < 0.55 || /[a-z]{3}|[,:=%°]/.test(text)) return 0;
-	return (/\d{6}/.test(text.replaceAll(" ", "")) ? 0.9 : 0.7) + (digits < length ? 0.1 : 0) - (length < 9 ? 0.15 : 0);
+	return (
+		(/\d{6}/.test(text.replaceAll(" ", "")) ? 0.9 : 0.7) +
+		(digits < length || /^\S{12,}$|^\d{10,}$/.test(text) ? 0.1 : 0) -
+		(length < 9 ? 0.15 : 0)
+	);
 }
 
 /**
