@@ -89,7 +89,7 @@ test.each([
 	["in WebP", () => sharp(boiler.photo).webp().toBuffer()],
 	["in CMYK", () => sharp(boiler.photo).toColourspace("cmyk").jpeg().toBuffer()],
 	["of 48 megapixels", () => sharp(boiler.photo).resize(8000, 6000).jpeg().toBuffer()],
-	["in HEIC", () => readFile(new URL("../server/labels/HEIC", import.meta.url))],
+	["in HEIC", () => readFile(new URL("../server/testing/boiler.heic", import.meta.url))],
 ])("a library photo %s is read, shown and saved", async (_name, makePhoto) => {
 	const app = await openScanTab(server, browser);
 	await app.choosePhoto("Choose from library", await makePhoto());
