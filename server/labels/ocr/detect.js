@@ -5,9 +5,6 @@ import { grow, pointIn } from "./geometry.js";
 const STRIDE = 32;
 /** Each thread keeps the memory of the largest input that it has had. */
 const BAND_PIXELS = 450_000;
-/** From a photo's planes to the ImageNet scale that the detector was trained on. */
-const INPUT_GAIN = 2.2;
-const INPUT_OFFSET = 0.22;
 /** The probability at which a pixel counts as text, and the mean that its blob needs. */
 const TEXT_BLOB = 0.5;
 const TEXT_PIXEL = 0.25;
@@ -38,9 +35,8 @@ async function textMap(models, photo, view, width, height) {
 		const [top, bottom] = [cut(i), cut(i + 1) + STRIDE];
 		const [cx, cy] = pointIn(view, 0, ((top + bottom) / 2 / height - 0.5) * view.height);
 		const band = { ...view, cx, cy, height: (view.height * (bottom - top)) / height };
-		const planes = photo.planes(band, width, bottom - top);
-		for (let p = 0; p < planes.length; p++) planes[p] = planes[p] * INPUT_GAIN + INPUT_OFFSET;
-		const { data } = await models.detector({ planes, width, height: bottom - top });
+		const pixels = photo.pixels(band, width, bottom - top);
+		const { data } = await models.detector({ pixels, width, height: bottom - top });
 		const from = i === 0 ? 0 : STRIDE / 2;
 		const to = bottom - top - (i === count - 1 ? 0 : STRIDE / 2);
 		map.set(data.subarray(from * width, to * width), (top + from) * width);

@@ -12,7 +12,7 @@ export class ModelPool {
 	#lanes;
 	#waiting = [];
 
-	/** `models` maps a name to an ONNX file's bytes. */
+	/** `models` maps a name to `{ bytes, black, white }`: an ONNX file, and the input values of its darkest and lightest levels. */
 	static async start(models, size) {
 		// onnxruntime sends telemetry unless the process has this before it loads, which it does only in the workers.
 		process.env.ORT_DISABLE_TELEMETRY = "1";
@@ -37,7 +37,7 @@ export class ModelPool {
 		}
 	}
 
-	/** Runs a model on `{ planes, width, height }`, unless `signal` has been aborted by the time that its turn comes. */
+	/** Runs a model on `{ pixels, width, height }`, unless `signal` has been aborted by the time that its turn comes. */
 	run(model, input, signal) {
 		return new Promise((resolve, reject) => {
 			this.#waiting.push({ message: { model, ...input }, signal, resolve, reject });
@@ -55,7 +55,7 @@ export class ModelPool {
 			} else {
 				jobs.push(job);
 				worker.ref();
-				worker.postMessage(job.message, [job.message.planes.buffer]);
+				worker.postMessage(job.message);
 			}
 		}
 	}

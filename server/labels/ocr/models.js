@@ -27,7 +27,14 @@ export async function loadModels({ modelDir, threads }) {
 	keepClasses(recogniser, classCount, kept);
 	streamline(detector);
 	streamline(recogniser);
-	const pool = await ModelPool.start({ detector: detector.toBytes(), recogniser: recogniser.toBytes() }, threads);
+	const pool = await ModelPool.start(
+		{
+			// The detector was trained on ImageNet's scale.
+			detector: { bytes: detector.toBytes(), black: -1.98, white: 2.42 },
+			recogniser: { bytes: recogniser.toBytes(), black: -1, white: 1 },
+		},
+		threads,
+	);
 
 	return (signal) => ({
 		alphabet,

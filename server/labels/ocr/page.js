@@ -51,7 +51,9 @@ export class Page {
 		const patch = grow(text, text.height * 0.4, text.height * 0.2);
 		const scale = Math.min(CROP.width / patch.width, CROP.height / patch.height);
 		const [width, height] = [patch.width, patch.height].map((side) => Math.ceil(side * scale));
-		const jpeg = await sharp(this.#photo.rgb(patch, width, height), { raw: { width, height, channels: 3 } })
+		const pixels = new Uint8Array(this.#photo.pixels(patch, width, height).buffer);
+		const jpeg = await sharp(pixels, { raw: { width, height, channels: 4 } })
+			.removeAlpha()
 			.jpeg()
 			.toBuffer();
 		return `data:image/jpeg;base64,${jpeg.toString("base64")}`;

@@ -23,6 +23,6 @@ export function measureQuality(photo, view, patches) {
 		textHeight: patches.length > 0 ? quantile(patches, 0.5, (patch) => Math.min(patch.width, patch.height)) : 0,
 		sharpness: Math.min(1, levelAt(steps, 0.995) / Math.max(contrast, 16)),
 		brightness: grey.reduce((sum, level) => sum + level, 0) / grey.length / 255,
-		glare: grey.filter((level) => level >= BURNT_OUT).length / grey.length,
+		glare: 1 - (grey.findLastIndex((level) => level < BURNT_OUT) + 1) / grey.length,
 	};
 }

@@ -12,8 +12,8 @@ const INPUT_STEPS = { least: 4, most: 200 };
 export async function recognise(models, photo, patch, stretch = 1) {
 	const steps = Math.round((INPUT_HEIGHT * stretch * patch.width) / patch.height / STEP);
 	const width = STEP * Math.min(INPUT_STEPS.most, Math.max(INPUT_STEPS.least, steps));
-	const planes = photo.planes(patch, width, INPUT_HEIGHT);
-	const { data, dims } = await models.recogniser({ planes, width, height: INPUT_HEIGHT });
+	const pixels = photo.pixels(patch, width, INPUT_HEIGHT);
+	const { data, dims } = await models.recogniser({ pixels, width, height: INPUT_HEIGHT });
 
 	const letters = decode(data, models.alphabet);
 	const chars = withSpaces(letters).map((char) => ({

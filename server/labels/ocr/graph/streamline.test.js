@@ -7,6 +7,7 @@ import { Photo } from "../photo.js";
 import { Graph } from "./graph.js";
 import { streamline } from "./streamline.js";
 
+const RANGE = { black: -1, white: 1 };
 const photo = await Photo.open((await drawBoilerPlate()).photo);
 
 test.each([
@@ -18,10 +19,13 @@ test.each([
 	streamline(graph);
 	expect(graph.nodesOf("Clip")).toEqual([]);
 
-	const pool = await ModelPool.start({ original, streamlined: graph.toBytes() }, 1);
+	const pool = await ModelPool.start(
+		{ original: { bytes: original, ...RANGE }, streamlined: { bytes: graph.toBytes(), ...RANGE } },
+		1,
+	);
 	const [width, patch] = [640, { ...photo.whole, height: 2 * height }];
 	const run = async (model) =>
-		(await pool.run(model, { planes: photo.planes(patch, width, height), width, height })).data;
+		(await pool.run(model, { pixels: photo.pixels(patch, width, height), width, height })).data;
 	const [before, after] = [await run("original"), await run("streamlined")];
 	expect(before.some((value) => value > 0.9)).toBe(true);
 	expect(before.reduce((worst, value, i) => Math.max(worst, Math.abs(value - after[i])), 0)).toBeLessThan(0.001);
