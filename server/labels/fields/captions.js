@@ -53,8 +53,10 @@ function standsAsCaption(text, start, end, entry, followsCaption) {
 	const size = lettersOf(printed).length;
 	const digits = countOf(printed, /\d/g) - countOf(entry.phrase, /\d/g);
 	// A figure may stand for a letter, as in "M0DEL", where the caption is long or punctuated.
-	const spareDigits = Number(size >= DISTINCTIVE) + Number(/^[.:：]/.test(after) && size >= 3);
+	const spareDigits = Number(size >= DISTINCTIVE) + (/^[.:：]/.test(after) ? Math.floor(size / 3) : 0);
 	if (digits > spareDigits) return false;
+	// A value's last letter before the next caption: "132 M N° 4471" holds no "M/N".
+	if (/^[A-Z] N/i.test(printed) && start > 0) return false;
 	// The start of a longer word: "Modelling".
 	if (/^[a-z]{2}|^[a-z]\b/.test(after) && /[a-z]$/.test(printed)) return false;
 
@@ -128,7 +130,7 @@ function damagedCaptionAt(text, letters, first) {
 		key += letter.key;
 		const end = letter.index + 1;
 		const printed = text.slice(start, end);
-		if (countOf(printed, /\d/g) > 1 || /[:：]/.test(printed)) break;
+		if (countOf(printed, /\d/g) > (key.length >= 9 && text[end] === ":" ? 2 : 1) || /[:：]/.test(printed)) break;
 		const endsWord = breaksAt(text, end) || /^\D\d/.test(text.slice(end - 1));
 		if (key.length < DISTINCTIVE - 1 || !endsWord || LOOKALIKE_WORDS.has(key)) continue;
 		for (const [phrase, { role }] of LOOSE_PHRASES) {

@@ -10,6 +10,8 @@ test.each([
 	["Mod.:E-1510", ["model Mod"]],
 	["MOD. EL200", ["model MOD"]],
 	["MOD. E-1 B", ["model MOD"]],
+	["N.DEM0DEL0:H7", ["model N.DEM0DEL0"]],
+	["Type LS 132 M N° 4471", ["model Type", "serial N°"]],
 	["MODEL E50", ["model MODEL"]],
 	["M0DEL N0. AB12", ["model M0DEL N0"]],
 	["NUMERODESERIE12345", ["serial NUMERODESERIE"]],

@@ -10,8 +10,8 @@ function along(points, x) {
 // Each curve turns one measure into the share of fields that it leaves right. docs/label-reader.md has the check.
 const BY_SCORE = [
 	[0.4, 0.55],
-	[0.66, 0.78],
-	[0.72, 0.9],
+	[0.7, 0.79],
+	[0.76, 0.92],
 	[0.9, 0.99],
 ];
 const BY_MARGIN = [

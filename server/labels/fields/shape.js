@@ -75,6 +75,8 @@ const PROSE = /^(?:and|are|has|was|for|the|with|when|shown|numbers?|compl\w+|is|
 function modelShape(text, size, digits) {
 	const words = countOf(text, /\S+/g);
 	if (size < 2 || size > 32 || words > 5) return 0;
+	// A colon means that part of a caption came with it.
+	if (/[:：]/.test(text)) return 0.55;
 	if (digits === 0 && /^[A-Z]+-[A-Z-]+$/.test(text)) return 0.7;
 	if (digits === 0) return size >= 3 && size <= 22 && words <= 3 && !PROSE.test(text) && /[A-Z]/.test(text) ? 0.5 : 0.1;
 	if (size === 2) return digits === 1 ? 0.6 : 0.4;
