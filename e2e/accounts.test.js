@@ -18,13 +18,13 @@ test("a new Admin signs up, creates a property, stays signed in after a reload, 
 	await app.tap("Create property");
 	await app.fill({ Name: "Harbour Inn" });
 	await app.tap("Create property");
-	await expect(app.tab("Settings")).toBeVisible();
+	await expect(app.tab("Board")).toBeVisible();
 	expect(await server.db.owner.rows("select name, time_zone from properties")).toEqual([
 		{ name: "Harbour Inn", time_zone: "America/Toronto" },
 	]);
 
 	await app.page.reload();
-	await app.tab("Settings").click();
+	await app.goTo();
 	await app.tap("Sign out");
 	await expect(app.button("Sign in")).toBeVisible();
 });

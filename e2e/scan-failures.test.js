@@ -118,7 +118,7 @@ describe("with the stand-in reader, and camera access denied", () => {
 		await expect(app.labelPhoto).toBeVisible();
 
 		async function handOverTo(user) {
-			await app.tab("Settings").click();
+			await app.goTo();
 			await app.tap("Sign out");
 			if (user === app.admin) await app.page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
 			await app.signIn(user, app.property);

@@ -3,18 +3,8 @@
  * which forms translate and the server spells out.
  */
 import { z } from "zod";
+import { FIELD_ERRORS } from "./errors.js";
 import { LIMITS } from "./limits.js";
-
-/** English text for each code. `{limit}` is the bound that was passed. */
-export const FIELD_ERRORS = {
-	required: "is required",
-	invalid: "is not valid",
-	too_long: "must have at most {limit} characters",
-	too_many: "must have at most {limit} entries",
-	invalid_email: "is not an e-mail address",
-	password_too_short: "must have at least {limit} characters",
-	invalid_time_zone: "is not a time zone such as Europe/Paris",
-};
 
 /** One of zod's issues as `{ field, code, limit }`. */
 export function describeIssue(issue) {

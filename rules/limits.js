@@ -9,6 +9,7 @@ export const LIMITS = {
 	name: 120,
 	longText: 10_000,
 	specs: 40,
+	roomsInRange: 1000,
 	passwordMin: 8,
 	passwordMax: 200,
 	pageSize: 200,

@@ -12,6 +12,16 @@ export function appPage(page, allowError) {
 		text: (text) => page.getByText(text).filter({ visible: true }),
 		tap: (name) => app.button(name).last().click(),
 
+		/** Opens a tab, or a screen that is listed under the last tab (More or Settings). With no name, that last tab. */
+		async goTo(name) {
+			const lastTab = page.getByRole("tab", { name: /^(More|Settings)$/ }).filter({ visible: true });
+			await lastTab.waitFor();
+			const tab = name && page.getByRole("tablist").filter({ has: lastTab }).getByRole("tab", { name, exact: true });
+			if (await tab?.isVisible()) return tab.click();
+			await lastTab.click();
+			if (name) await app.tap(name);
+		},
+
 		async fill(values) {
 			for (const [name, value] of Object.entries(values)) await app.field(name).fill(value);
 		},

@@ -1,15 +1,35 @@
-import { ROLES } from "@rules/accounts";
-import { ASSET_ROLES } from "./roles";
-
 /**
- * The tabs, in order. `name` is a route in app/(app)/(tabs), and a role opens on its first tab.
- * A phone has room for five per role.
+ * Each tab's icon, by its route in app/(app)/(tabs).
+ * The assets' route is "equipment", because the web export and Metro both serve files under /assets.
  */
-export const TABS = [
-	// The route is not "assets": the web export and Metro both serve files under that path.
-	{ name: "equipment", label: "assets.title", icon: "cube", roles: ASSET_ROLES },
-	{ name: "scan", label: "scan.tab", icon: "scan", roles: ASSET_ROLES },
-	{ name: "settings", label: "settings.title", icon: "settings", roles: ROLES },
-];
+export const TAB_ICONS = {
+	board: "grid",
+	tasks: "checkbox",
+	inspection: "eye",
+	orders: "construct",
+	equipment: "cube",
+	scan: "scan",
+	schedules: "repeat",
+	reports: "stats-chart",
+	settings: "settings",
+};
 
-export const tabsFor = (role) => TABS.filter((tab) => tab.roles.includes(role));
+const MANAGING = ["board", "orders", "equipment", "scan", "inspection", "schedules", "reports"];
+
+/** What each role has before Settings, most used first. A role opens on its first. */
+const TABS_OF_ROLE = {
+	admin: MANAGING,
+	manager: MANAGING,
+	inspector: ["board", "inspection", "orders"],
+	housekeeper: ["board", "tasks", "orders"],
+	technician: ["tasks", "orders", "equipment", "scan", "schedules", "board"],
+};
+
+const PHONE_TABS = 4;
+
+/** A role's tabs: those `shown` in the tray, and the `overflow` that a phone lists above the settings. */
+export function tabsFor(role, wide) {
+	const tabs = TABS_OF_ROLE[role] ?? [];
+	const room = wide ? tabs.length : PHONE_TABS;
+	return { shown: [...tabs.slice(0, room), "settings"], overflow: tabs.slice(room) };
+}

@@ -5,9 +5,12 @@ import en from "./en";
 import es from "./es";
 import fr from "./fr";
 
-export const STRINGS = { en, es, fr };
+export const i18n = new I18n({}, { defaultLocale: "en", enableFallback: true });
 
-export const i18n = new I18n(STRINGS, { defaultLocale: "en", enableFallback: true });
+// Storing merges deeply, so each area's file can add its own codes under `errors` and `fieldErrors`.
+for (const [language, areas] of Object.entries({ en, es, fr })) {
+	for (const strings of areas) i18n.store({ [language]: strings });
+}
 
 /** A `t(key, values)` for each language. Components get theirs from useT. */
 export const translators = Object.fromEntries(

@@ -12,6 +12,7 @@ async function properties() {
 }
 
 export const accountService = {
+	colleagues: async (property_id) => (await request("GET", "/colleagues", { query: { property_id } })).items,
 	me: () => request("GET", "/me"),
 	updateMe: (body) => request("PATCH", "/me", { body }),
 	properties,

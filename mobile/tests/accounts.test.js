@@ -52,7 +52,7 @@ test("a draft survives a 401, and is never shown to the next user", async () => 
 	await fillSignIn("kim@example.com");
 	await tap("Harbour Inn");
 	expect(screen.queryByText("Finish your scan")).toBeNull();
-	await tap("Settings", "tab");
+	await tap("More", "tab");
 	await tap("Sign out");
 
 	await fillSignIn("sam@example.com");

@@ -1,13 +1,14 @@
 import { expect, test } from "@jest/globals";
 import { LANGUAGES, ROLES } from "@rules/accounts";
 import { EQUIPMENT_KINDS, SCAN_HINTS, SPEC_KEYS } from "@rules/assets";
-import { ERRORS } from "@rules/errors";
-import { FIELD_ERRORS } from "@rules/fields";
+import { ERRORS, FIELD_ERRORS } from "@rules/errors";
 import { SETTINGS_MENU } from "@/constants/settingsMenu";
-import { TABS } from "@/constants/tabs";
+import { TAB_ICONS } from "@/constants/tabs";
 import { APP_FIELD_ERRORS } from "@/hooks/useForm";
-import { errorText, i18n, STRINGS, translators } from "@/locales";
+import { errorText, i18n, translators } from "@/locales";
 import { CLIENT_ERRORS } from "@/services/http";
+
+const STRINGS = i18n.translations;
 
 const keysOf = (strings, prefix = "") =>
 	Object.entries(strings).flatMap(([name, value]) =>
@@ -41,7 +42,8 @@ test.each([
 	["specs.", SPEC_KEYS],
 	["kinds.", EQUIPMENT_KINDS],
 	["scan.hints.", SCAN_HINTS],
-	["", [...TABS, ...SETTINGS_MENU].map(({ label }) => label)],
+	["tabs.", Object.keys(TAB_ICONS)],
+	["", SETTINGS_MENU.map(({ label }) => label)],
 ])("every code under '%s' has a string", (prefix, codes) => {
 	expect(codes.filter((code) => !english.includes(prefix + code))).toEqual([]);
 });

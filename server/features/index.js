@@ -1,19 +1,38 @@
-import { requireSignIn } from "./accounts/sign-ins.js";
 import { accountRoutes } from "./accounts/routes.js";
+import { requireSignIn } from "./accounts/sign-ins.js";
+import { alerts } from "./alerts/index.js";
 import { assetRoutes } from "./assets/routes.js";
+import { integrations } from "./integrations/index.js";
+import { maintenance } from "./maintenance/index.js";
 import { photoRoutes } from "./photos/routes.js";
 import { propertyRoutes } from "./properties/routes.js";
+import { reports } from "./reports/index.js";
+import { rooms } from "./rooms/index.js";
 import { scanRoutes } from "./scans/routes.js";
+import { stream } from "./stream/index.js";
+import { team } from "./team/index.js";
 import { upkeep } from "./upkeep.js";
+import { workOrders } from "./work-orders/index.js";
 
-/** The API. Each route needs a sign-in unless its schema says PUBLIC. */
+const AREAS = [
+	accountRoutes,
+	propertyRoutes,
+	assetRoutes,
+	photoRoutes,
+	scanRoutes,
+	team,
+	rooms,
+	stream,
+	workOrders,
+	maintenance,
+	reports,
+	alerts,
+	integrations,
+	upkeep,
+];
+
+/** The API and its jobs. Each route needs a sign-in unless its schema says PUBLIC. */
 export async function features(app) {
 	requireSignIn(app);
-
-	await app.register(accountRoutes);
-	await app.register(propertyRoutes);
-	await app.register(assetRoutes);
-	await app.register(photoRoutes);
-	await app.register(scanRoutes);
-	await app.register(upkeep);
+	for (const area of AREAS) await app.register(area);
 }

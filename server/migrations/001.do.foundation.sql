@@ -29,7 +29,7 @@ begin
 	raise exception '%', code;
 end $$;
 
--- Ends the statement with an error that a form shows beside a field (rules/fields.js).
+-- Ends the statement with an error that a form shows beside a field (rules/errors.js).
 create function refuse_field(field text, code text) returns void
 language plpgsql as $$
 begin

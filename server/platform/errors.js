@@ -1,5 +1,4 @@
-import { ERRORS } from "../../rules/errors.js";
-import { FIELD_ERRORS } from "../../rules/fields.js";
+import { ERRORS, FIELD_ERRORS } from "../../rules/errors.js";
 
 /** A refusal that the caller is meant to see. `details` joins `code` and `message` in the reply. */
 export class AppError extends Error {

@@ -4,16 +4,19 @@ import { DisplaySettings } from "@/components/settings/DisplaySettings";
 import { SignOutButton } from "@/components/settings/SignOutButton";
 import { Badge, Card, ListRow, Row, Screen, Stack, Text } from "@/components/ui";
 import { SETTINGS_MENU } from "@/constants/settingsMenu";
+import { TAB_ICONS, tabsFor } from "@/constants/tabs";
 import { useT } from "@/hooks/useT";
 import { useLayout } from "@/hooks/useTheme";
-import { useAccount, useMember } from "@/stores/account";
+import { useAccount, useMember, useRole } from "@/stores/account";
 
 /** One list on a phone; on a wide screen, the menu stands at the side. */
 export function SettingsScreen({ property }) {
 	const t = useT();
-	const { split } = useLayout();
+	const { split, wide } = useLayout();
+	const { overflow } = tabsFor(useRole(), wide);
 	return (
-		<Screen title={t("settings.title")} width={split ? "page" : "form"}>
+		<Screen title={t(overflow.length > 0 ? "tabs.more" : "tabs.settings")} width={split ? "page" : "form"}>
+			{overflow.length > 0 && <OtherTabs names={overflow} />}
 			{split ? (
 				<Row gap="xxl" style={styles.columns}>
 					<Stack gap="lg" style={styles.side}>
@@ -32,6 +35,28 @@ export function SettingsScreen({ property }) {
 				</>
 			)}
 		</Screen>
+	);
+}
+
+/** The tabs that a phone's tray has no room for. */
+function OtherTabs({ names }) {
+	const t = useT();
+	return (
+		<>
+			<Card flush>
+				{names.map((name) => (
+					<ListRow
+						key={name}
+						icon={`${TAB_ICONS[name]}-outline`}
+						title={t(`tabs.${name}`)}
+						onPress={() => router.navigate(`/${name}`)}
+					/>
+				))}
+			</Card>
+			<Text role="heading" aria-level={2} variant="heading">
+				{t("tabs.settings")}
+			</Text>
+		</>
 	);
 }
 

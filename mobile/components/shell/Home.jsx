@@ -4,6 +4,6 @@ import { useRole } from "@/stores/account";
 
 /** Opens the role's first tab, or the property picker until a property is chosen. */
 export function Home() {
-	const [first] = tabsFor(useRole());
-	return <Redirect href={first ? `/${first.name}` : "/properties"} />;
+	const role = useRole();
+	return <Redirect href={role ? `/${tabsFor(role).shown[0]}` : "/properties"} />;
 }

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { ScrollView, View } from "react-native";
 import { Icon, Row, Tap, Text } from "@/components/ui";
 import { useTrayStyles } from "@/components/ui/Tray";
-import { tabsFor } from "@/constants/tabs";
+import { TAB_ICONS, tabsFor } from "@/constants/tabs";
 import { TYPE } from "@/constants/tokens";
 import { useKeyboardOpen } from "@/hooks/useKeyboardOpen";
 import { useT } from "@/hooks/useT";
@@ -17,20 +17,25 @@ export function TabBar({ state, navigation, insets }) {
 	const tray = useTrayStyles();
 	const { wide } = useLayout();
 	const property = useProperty();
-	const tabs = tabsFor(useRole());
+	const { shown, overflow } = tabsFor(useRole(), wide);
 	const keyboardOpen = useKeyboardOpen();
 	if (!property || (keyboardOpen && !wide)) return null;
 
-	const current = state.routes[state.index].name;
+	const route = state.routes[state.index].name;
+	const current = overflow.includes(route) ? "settings" : route;
+	const describe = (name) =>
+		name === "settings" && overflow.length > 0
+			? { label: t("tabs.more"), icon: "menu" }
+			: { label: t(`tabs.${name}`), icon: TAB_ICONS[name] };
 	const tabList = (
 		<View role="tablist" style={tray.tray}>
-			{tabs.map((tab) => (
+			{shown.map((name) => (
 				<Tab
-					key={tab.name}
-					tab={tab}
+					key={name}
+					{...describe(name)}
 					wide={wide}
-					chosen={tab.name === current}
-					onPress={() => navigation.navigate(tab.name)}
+					chosen={name === current}
+					onPress={() => navigation.navigate(name)}
 				/>
 			))}
 		</View>
@@ -57,22 +62,21 @@ export function TabBar({ state, navigation, insets }) {
 	);
 }
 
-function Tab({ tab, wide, chosen, onPress }) {
-	const t = useT();
+function Tab({ label, icon, wide, chosen, onPress }) {
 	const styles = useStyles();
 	const tray = useTrayStyles();
 	const tone = chosen ? "accent" : "muted";
 	return (
 		<Tap
 			role="tab"
-			label={t(tab.label)}
+			label={label}
 			aria-selected={chosen}
 			onPress={onPress}
 			style={[tray.item, wide ? styles.wideTab : styles.phoneTab, chosen && tray.chosen]}
 		>
-			<Icon name={chosen ? tab.icon : `${tab.icon}-outline`} size={wide ? 18 : 22} tone={tone} />
+			<Icon name={chosen ? icon : `${icon}-outline`} size={wide ? 18 : 22} tone={tone} />
 			<Text bold tone={tone} numberOfLines={1} allowFontScaling={wide} style={!wide && styles.phoneLabel}>
-				{t(tab.label)}
+				{label}
 			</Text>
 		</Tap>
 	);

@@ -15,6 +15,7 @@ export default {
 		password: "Password",
 		passwordHint: "%{limit} characters or more",
 	},
+	formerStaff: "Former staff",
 	roles: {
 		admin: "Admin",
 		manager: "Manager",

@@ -1,6 +1,5 @@
 export default {
 	scan: {
-		tab: "Scan",
 		title: "Scan a label",
 		frameHint: "Fill the frame with the label",
 		shoot: "Take photo",

@@ -1,6 +1,5 @@
 export default {
 	settings: {
-		title: "Settings",
 		language: "Language",
 		theme: "Theme",
 		dark: "Dark",

@@ -15,6 +15,7 @@ export default {
 		password: "Contraseña",
 		passwordHint: "%{limit} caracteres o más",
 	},
+	formerStaff: "Antiguo empleado",
 	roles: {
 		admin: "Administrador",
 		manager: "Gerente",

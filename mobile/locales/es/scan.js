@@ -1,6 +1,5 @@
 export default {
 	scan: {
-		tab: "Escanear",
 		title: "Escanear una placa",
 		frameHint: "Llena el marco con la placa",
 		shoot: "Tomar foto",

@@ -1,6 +1,5 @@
 export default {
 	settings: {
-		title: "Ajustes",
 		language: "Idioma",
 		theme: "Tema",
 		dark: "Oscuro",

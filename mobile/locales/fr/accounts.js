@@ -15,6 +15,7 @@ export default {
 		password: "Mot de passe",
 		passwordHint: "%{limit} caractères ou plus",
 	},
+	formerStaff: "Ancien employé",
 	roles: {
 		admin: "Administrateur",
 		manager: "Responsable",

@@ -1,6 +1,5 @@
 export default {
 	scan: {
-		tab: "Scanner",
 		title: "Scanner une plaque",
 		frameHint: "Remplissez le cadre avec la plaque",
 		shoot: "Prendre une photo",

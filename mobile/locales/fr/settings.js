@@ -1,6 +1,5 @@
 export default {
 	settings: {
-		title: "Réglages",
 		language: "Langue",
 		theme: "Thème",
 		dark: "Sombre",

@@ -1,3 +1,4 @@
+import sql from "sql-template-tag";
 import { expect, test } from "vitest";
 import { useServer } from "../../testing/server.js";
 
@@ -31,4 +32,20 @@ test.each(["Mars/Olympus", "+02:00", ""])("the time zone %j is refused", async (
 	const admin = await server.signUp();
 	const { body } = await admin.call("POST", "/properties", { name: "Inn", time_zone });
 	expect(body.fields[0].field).toBe("time_zone");
+});
+
+test("colleagues are known by name and role, within one's own properties", async () => {
+	const { admin, property } = await server.openHotel();
+	const annex = await admin.post("/properties", { name: "Annex", time_zone: "UTC" });
+	const housekeeper = await server.hire(property, "housekeeper", { name: "Rosa" });
+	await server.hire(annex, "technician");
+
+	expect((await housekeeper.get(`/colleagues?property_id=${property.id}`)).items).toEqual([
+		{ id: admin.memberId, name: "Admin", role: "admin" },
+		{ id: housekeeper.memberId, name: "Rosa", role: "housekeeper" },
+	]);
+	expect(await server.sqlAs(housekeeper, sql`select * from colleagues(${annex.id})`)).toEqual([]);
+	expect(await server.sqlAs(await server.signUp(), sql`select member_name(${admin.memberId}) as name`)).toEqual([
+		{ name: null },
+	]);
 });

@@ -1,10 +1,11 @@
 import sql from "sql-template-tag";
 import { z } from "zod";
-import { LANGUAGES, propertySchema } from "../../../rules/accounts.js";
+import { LANGUAGES, propertySchema, ROLES } from "../../../rules/accounts.js";
 import { id } from "../../../rules/fields.js";
 import { insertRow, updateRow } from "../../platform/database/statements.js";
 import { idParams, listOf, wholeList } from "../../platform/http/schemas.js";
 import { administeredOrganisation } from "../accounts/queries.js";
+import { requireRole } from "./access.js";
 
 const Property = z.object({
 	id,
@@ -14,12 +15,19 @@ const Property = z.object({
 	default_language: z.enum(LANGUAGES),
 });
 
+const Colleague = z.object({ id, name: z.string(), role: z.enum(ROLES) });
+
 const TIME_ZONES = [...new Set([...Intl.supportedValuesOf("timeZone"), "UTC"])];
 
 const loadProperty = (tx, propertyId) => tx.one(sql`select * from properties where id = ${propertyId}`);
 
 async function createProperty(tx, fields) {
 	return insertRow(tx, "properties", { ...fields, org_id: await administeredOrganisation(tx, fields.org_id) });
+}
+
+async function listColleagues(tx, propertyId) {
+	await requireRole(tx, propertyId);
+	return wholeList(await tx.rows(sql`select * from colleagues(${propertyId}) order by folded(name), id`));
 }
 
 export async function propertyRoutes(app) {
@@ -46,6 +54,15 @@ export async function propertyRoutes(app) {
 		},
 		handler: (request) =>
 			request.write((tx) => updateRow(tx, "properties", request.params.id, request.body), loadProperty),
+	});
+
+	app.get("/colleagues", {
+		schema: {
+			summary: "The staff of a property, by name and role",
+			querystring: z.object({ property_id: id }),
+			response: { 200: listOf(Colleague) },
+		},
+		handler: (request) => request.read((tx) => listColleagues(tx, request.query.property_id)),
 	});
 
 	app.get("/time-zones", {

@@ -1,6 +1,5 @@
 import pg from "pg";
-import { ERRORS } from "../../../rules/errors.js";
-import { FIELD_ERRORS } from "../../../rules/fields.js";
+import { ERRORS, FIELD_ERRORS } from "../../../rules/errors.js";
 import { AppError, invalidInput } from "../errors.js";
 
 // https://www.postgresql.org/docs/current/errcodes-appendix.html
