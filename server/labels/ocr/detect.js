@@ -5,9 +5,10 @@ import { grow, pointIn } from "./geometry.js";
 const STRIDE = 32;
 /** Each thread keeps the memory of the largest input that it has had. */
 const BAND_PIXELS = 450_000;
-/** The probability at which a pixel counts as text, and the mean that its blob needs. */
+/** The mean probability that a blob of text needs, and the least that each of its pixels has. */
 const TEXT_BLOB = 0.5;
 const TEXT_PIXEL = 0.25;
+const LEAST_AREA = 10;
 /** The detector marks only the core of a line. This is PP-OCR's ratio for growing it back. */
 const UNCLIP = 1.6;
 
@@ -19,11 +20,16 @@ export async function detect(models, photo, { view, scale }) {
 	const data = await textMap(models, photo, view, width, height);
 	const toPhoto = ([x, y]) => pointIn(view, (x / width - 0.5) * view.width, (y / height - 0.5) * view.height);
 	return findBlobs(data, width)
-		.filter(({ area, score }) => area >= 10 && score >= TEXT_BLOB)
+		.filter(isText)
 		.map(({ outline, score }) => {
 			const core = fitPatch(outline.map(toPhoto), view.angle);
 			return { ...grow(core, (UNCLIP * core.width * core.height) / (2 * (core.width + core.height))), score };
 		});
+}
+
+/** A blob in a single row of pixels has no height to read. */
+function isText({ outline, area, score }) {
+	return score >= TEXT_BLOB && area >= LEAST_AREA && outline.some(([, y]) => y !== outline[0][1]);
 }
 
 /** Each pixel's probability of being text. The view is cut into overlapping bands, which the threads share. */
