@@ -2,9 +2,9 @@ import { readFileSync } from "node:fs";
 import { distance } from "fastest-levenshtein";
 import { countOf, foldLookalikes } from "./text.js";
 
-const { groups, numberWords, lookalikeWords } = JSON.parse(
-	readFileSync(new URL("./captions.json", import.meta.url), "utf8"),
-);
+const readData = (name) => JSON.parse(readFileSync(new URL(name, import.meta.url), "utf8"));
+const { groups: fieldGroups, numberWords, lookalikeWords } = readData("captions.json");
+const groups = [...fieldGroups, { role: "other", strength: 1, phrases: readData("decoy-captions.json") }];
 
 /** A caption this long is not part of a value by chance, so it may be damaged or touch its neighbours. */
 const DISTINCTIVE = 5;
