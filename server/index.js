@@ -35,6 +35,7 @@ export async function startServer(config) {
 		const app = keep(await createHttpServer(config));
 		app.decorate("config", config);
 		app.decorate("db", db);
+		app.decorate("dataFolder", dataFolder.path);
 		app.decorate("photoStore", openPhotoStore(dataFolder.path));
 		app.decorate("labelReader", labelReader);
 		app.decorate("jobs", createJobs(db, app.log));
