@@ -1,3 +1,4 @@
+import { backupRelay } from "../backup/relay.js";
 import { accountRoutes } from "./accounts/routes.js";
 import { requireSignIn } from "./accounts/sign-ins.js";
 import { alerts } from "./alerts/index.js";
@@ -29,6 +30,7 @@ const AREAS = [
 	alerts,
 	integrations,
 	upkeep,
+	backupRelay,
 ];
 
 /** The API and its jobs. Each route needs a sign-in unless its schema says PUBLIC. */
