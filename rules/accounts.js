@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { id, oneOf, PRESENT, requiredText } from "./fields.js";
+import { id, oneOf, optionalText, PRESENT, requiredText } from "./fields.js";
 import { LIMITS } from "./limits.js";
 
 export const ROLES = ["admin", "manager", "inspector", "housekeeper", "technician"];
@@ -22,6 +22,36 @@ export const signUpSchema = z.object({
 	email,
 	password: newPassword,
 	language: language.optional(),
+});
+
+export const linkRequestSchema = z.object({ email, language: language.optional() });
+
+/** The token of a magic link or an invitation. */
+export const linkSchema = z.object({ token: requiredText(200) });
+
+/** What a new address gives with its magic link. Someone who waits for an invitation names no organisation. */
+export const linkSignUpSchema = z.object({ name: requiredText(), organisation_name: optionalText() });
+
+export const linkSignInSchema = linkSchema.extend({
+	...linkSignUpSchema.partial().shape,
+	language: language.optional(),
+});
+
+/** What an invited person with no account gives. */
+export const newcomerSchema = signUpSchema.pick({ name: true, password: true });
+
+export const joinSchema = linkSchema.extend({ ...newcomerSchema.partial().shape, language: language.optional() });
+
+export const passwordChangeSchema = z.object({ current_password: password.optional(), password: newPassword });
+
+export const organisationSchema = z.object({ name: requiredText(), language: language.optional() });
+
+export const accessSchema = z.object({ role: oneOf(ROLES), property_ids: z.array(id, PRESENT) });
+
+export const inviteSchema = accessSchema.extend({
+	email,
+	property_ids: accessSchema.shape.property_ids.default([]),
+	org_id: id.optional(),
 });
 
 export const profileSchema = z.object({ name: requiredText(), language }).partial();

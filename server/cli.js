@@ -23,6 +23,7 @@ async function serve(config) {
 	console.log(
 		config.dataDir ? `Its data folder is ${config.dataDir}` : "DATA_DIR=memory: nothing is kept after it stops",
 	);
+	if (!config.smtpUrl) console.log(`SMTP_URL is not set: mail goes to the outbox ${server.app.mailer.outbox}`);
 	if (config.labelReader) console.log(`LABEL_READER=${config.labelReader}: scans use a stand-in, not the real model`);
 }
 

@@ -6,6 +6,7 @@ import { migrate } from "./platform/database/migrate.js";
 import { SetupError } from "./platform/errors.js";
 import { createHttpServer } from "./platform/http/index.js";
 import { createJobs } from "./platform/jobs.js";
+import { openMailer } from "./platform/mail.js";
 import { openPhotoStore } from "./platform/photo-store.js";
 
 async function listen(app, { host, port }) {
@@ -37,6 +38,7 @@ export async function startServer(config) {
 		app.decorate("db", db);
 		app.decorate("dataFolder", dataFolder.path);
 		app.decorate("photoStore", openPhotoStore(dataFolder.path));
+		app.decorate("mailer", await openMailer(config, dataFolder.path, app.log));
 		app.decorate("labelReader", labelReader);
 		app.decorate("jobs", createJobs(db, app.log));
 		await app.register(features);

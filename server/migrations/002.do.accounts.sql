@@ -6,6 +6,9 @@ create table users (
 	email text not null constraint email_taken unique,
 	name text not null,
 	password_hash text,
+	-- Proved by a magic link. An invitation proves nothing, since an Admin can copy its link.
+	email_verified boolean not null default false,
+	password_required boolean not null default false,
 	created_at timestamptz not null default now()
 );
 
@@ -13,6 +16,8 @@ create table sign_ins (
 	id uuid primary key default gen_random_uuid(),
 	token_hash text not null unique,
 	user_id uuid not null references users on delete cascade,
+	-- Until then, a sign-in by magic link can set a password without the current one.
+	resets_password_until timestamptz,
 	expires_at timestamptz not null
 );
 create index on sign_ins (user_id);
@@ -101,7 +106,7 @@ alter table sign_ins enable row level security;
 alter table sign_in_attempts enable row level security;
 
 alter table users enable row level security;
-grant select (id, email, name), update (name) on users to hotel_ops_user;
+grant select (id, email, name, password_required), update (name) on users to hotel_ops_user;
 create policy own on users using (id = (select current_user_id()));
 
 alter table idempotency_keys enable row level security;

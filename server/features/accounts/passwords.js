@@ -1,10 +1,8 @@
 import { hash, verify } from "@node-rs/argon2";
 import sql from "sql-template-tag";
-import { AppError } from "../../platform/errors.js";
-import { hashToken, newToken } from "../../platform/tokens.js";
-
-const ATTEMPTS_ALLOWED = 10;
-const ATTEMPTS_LAST = "15 minutes";
+import { AppError, invalidInput } from "../../platform/errors.js";
+import { newToken } from "../../platform/tokens.js";
+import { clearAttempts, countAttempt, PASSWORD_GUESSES } from "./attempts.js";
 
 /** argon2id. Keyboards differ in how they compose an accented letter, so the text is normalised first. */
 export const hashPassword = (password) => hash(password.normalize("NFKC"));
@@ -12,25 +10,38 @@ export const hashPassword = (password) => hash(password.normalize("NFKC"));
 // Checked in place of a missing hash, so that an unknown address takes as long as a known one.
 const NOBODYS_HASH = await hashPassword(newToken());
 
-/** An attempt counts before it is checked, so that guesses sent at once cannot pass the limit together. */
-async function countAttempt(owner, emailHash) {
-	await owner.query("delete from sign_in_attempts where expires_at < now()");
-	const { attempts } = await owner.one(sql`
-		insert into sign_in_attempts as earlier (email_hash, attempts, expires_at)
-		values (${emailHash}, 1, now() + ${ATTEMPTS_LAST}::interval)
-		on conflict (email_hash) do update set attempts = earlier.attempts + 1
-		returning attempts`);
-	if (attempts > ATTEMPTS_ALLOWED) throw new AppError("too_many_sign_ins");
-}
-
 /** The id of the user with this address and password. */
 export async function checkPassword(owner, { email, password }) {
-	const emailHash = hashToken(email);
-	await countAttempt(owner, emailHash);
+	await countAttempt(owner, PASSWORD_GUESSES, email);
 	const user = await owner.first(sql`select id, password_hash from users where email = ${email}`);
 	if (!(await verify(user?.password_hash ?? NOBODYS_HASH, password.normalize("NFKC")))) {
 		throw new AppError("wrong_password");
 	}
-	await owner.query(sql`delete from sign_in_attempts where email_hash = ${emailHash}`);
+	await clearAttempts(owner, email);
 	return user.id;
+}
+
+/** Sets a password and ends the user's other sign-ins. It takes the current one, or a sign-in just made by magic link. */
+export async function changePassword(db, { userId, signInId }, { password, current_password }) {
+	const { email, needs_current } = await db.owner.one(sql`
+		select email, password_hash is not null and (resets_password_until > now()) is not true as needs_current
+		from users u join sign_ins s on s.user_id = u.id where s.id = ${signInId}`);
+	if (needs_current) {
+		if (!current_password) throw invalidInput([{ field: "current_password", code: "required" }]);
+		await checkPassword(db.owner, { email, password: current_password }).catch((error) => {
+			throw error.code === "wrong_password"
+				? invalidInput([{ field: "current_password", code: "not_current" }])
+				: error;
+		});
+	}
+	const passwordHash = await hashPassword(password);
+	await db.asOwner(async (tx) => {
+		await tx.query(
+			sql`update users set password_hash = ${passwordHash}, password_required = false where id = ${userId}`,
+		);
+		// A magic link may have ended this sign-in meanwhile, and its owner must keep the account.
+		const own = await tx.query(sql`update sign_ins set resets_password_until = null where id = ${signInId}`);
+		if (own.rowCount === 0) throw new AppError("not_signed_in");
+		await tx.query(sql`delete from sign_ins where user_id = ${userId} and id <> ${signInId}`);
+	});
 }

@@ -1,16 +1,15 @@
 import sql from "sql-template-tag";
-import { insertRow, updateRow } from "../../platform/database/statements.js";
+import { updateRow } from "../../platform/database/statements.js";
 import { AppError } from "../../platform/errors.js";
 
 /** Makes an organisation with this user as its Admin. */
-export async function foundOrganisation(owner, userId, { name, language }) {
-	const orgId = await insertRow(owner, "organisations", { name });
-	await insertRow(owner, "members", { user_id: userId, org_id: orgId, role: "admin", language });
-	return orgId;
+export async function foundOrganisation(tx, userId, { name, language = null }) {
+	const { id } = await tx.one(sql`select found_organisation(${userId}, ${name}, ${language}) as id`);
+	return id;
 }
 
 export async function loadProfile(tx) {
-	const user = await tx.one("select id, email, name from users");
+	const user = await tx.one("select id, email, name, password_required from users");
 	const members = await tx.rows(`
 		select m.*, o.name as organisation_name,
 			array(select p.id from properties p where p.org_id = m.org_id order by p.id) as property_ids
@@ -23,6 +22,13 @@ export async function updateProfile(tx, userId, { name, language }) {
 	if (name) await updateRow(tx, "users", userId, { name });
 	if (language) await tx.query(sql`update members set language = ${language}`);
 	return userId;
+}
+
+/** Deletes the user, and gives the profile that they had. */
+export async function deleteAccount(tx) {
+	const profile = await loadProfile(tx);
+	await tx.query("select delete_my_account()");
+	return profile;
 }
 
 /** The organisation that an Admin's call is about: the one it names, or the only one that the user runs. */

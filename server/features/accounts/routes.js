@@ -1,13 +1,23 @@
+import sql from "sql-template-tag";
 import { z } from "zod";
-import { LANGUAGES, profileSchema, ROLES, signInSchema, signUpSchema } from "../../../rules/accounts.js";
+import {
+	LANGUAGES,
+	organisationSchema,
+	passwordChangeSchema,
+	profileSchema,
+	ROLES,
+	signInSchema,
+	signUpSchema,
+} from "../../../rules/accounts.js";
 import { id } from "../../../rules/fields.js";
 import { insertRow } from "../../platform/database/statements.js";
 import { PUBLIC } from "../../platform/http/index.js";
-import { checkPassword, hashPassword } from "./passwords.js";
-import { foundOrganisation, loadProfile, updateProfile } from "./queries.js";
-import { endSignIn, startSignIn } from "./sign-ins.js";
-
-const Token = z.object({ token: z.string() });
+import { timestamp } from "../../platform/http/schemas.js";
+import { clearAttempts } from "./attempts.js";
+import { magicLinkRoutes } from "./magic-links.js";
+import { changePassword, checkPassword, hashPassword } from "./passwords.js";
+import { deleteAccount, foundOrganisation, loadProfile, updateProfile } from "./queries.js";
+import { BY_ADDRESS, endSignIn, startSignIn, Token } from "./sign-ins.js";
 
 const Member = z.object({
 	id,
@@ -20,13 +30,21 @@ const Member = z.object({
 	language: z.enum(LANGUAGES),
 });
 
-const Profile = z.object({ id, email: z.string(), name: z.string(), members: z.array(Member) });
+const Profile = z.object({
+	id,
+	email: z.string(),
+	name: z.string(),
+	password_required: z.boolean(),
+	members: z.array(Member),
+});
 
-// Generous, because a hotel's whole staff shares one address. Guessing is limited by account.
-const BY_ADDRESS = { rateLimit: { max: 600, timeWindow: "1 minute" } };
+const Organisation = z.object({ id, name: z.string(), created_at: timestamp });
+
+const loadOrganisation = (tx, orgId) => tx.one(sql`select * from organisations where id = ${orgId}`);
 
 export async function accountRoutes(app) {
-	const { db } = app;
+	const { db, mailer } = app;
+	await app.register(magicLinkRoutes);
 
 	app.post("/auth/signup", {
 		config: BY_ADDRESS,
@@ -73,5 +91,35 @@ export async function accountRoutes(app) {
 	app.patch("/me", {
 		schema: { summary: "Change one's own name or language", body: profileSchema, response: { 200: Profile } },
 		handler: (request) => request.write((tx) => updateProfile(tx, request.userId, request.body), loadProfile),
+	});
+
+	app.put("/me/password", {
+		schema: { summary: "Set a new password, and end one's other sign-ins", body: passwordChangeSchema },
+		async handler(request, reply) {
+			await changePassword(db, request, request.body);
+			reply.code(204);
+		},
+	});
+
+	app.delete("/me", {
+		schema: { summary: "Delete one's own account", response: { 200: Profile } },
+		async handler(request) {
+			const profile = await db.asUser(request.userId, deleteAccount);
+			await mailer.forget(profile.email);
+			await clearAttempts(db.owner, profile.email);
+			return profile;
+		},
+	});
+
+	app.post("/organisations", {
+		schema: {
+			summary: "Create an organisation, with oneself as its Admin",
+			body: organisationSchema,
+			response: { 201: Organisation },
+		},
+		handler(request, reply) {
+			reply.code(201);
+			return request.write((tx) => foundOrganisation(tx, request.userId, request.body), loadOrganisation);
+		},
 	});
 }

@@ -1,15 +1,23 @@
 import sql from "sql-template-tag";
+import { z } from "zod";
 import { AppError } from "../../platform/errors.js";
 import { hashToken, newToken } from "../../platform/tokens.js";
 
 const SIGN_IN_LASTS = "180 days";
+const LINK_RESETS_PASSWORD_FOR = "30 minutes";
+
+export const Token = z.object({ token: z.string() });
+
+// Generous, because a hotel's whole staff shares one network address. Guessing is limited by account.
+export const BY_ADDRESS = { rateLimit: { max: 600, timeWindow: "1 minute" } };
 
 /** Signs a user in, and gives the reply that carries the token. */
-export async function startSignIn(owner, userId) {
+export async function startSignIn(owner, userId, { byLink = false } = {}) {
 	const token = newToken();
+	const resetsFor = byLink ? LINK_RESETS_PASSWORD_FOR : null;
 	await owner.query(sql`
-		insert into sign_ins (token_hash, user_id, expires_at)
-		values (${hashToken(token)}, ${userId}, now() + ${SIGN_IN_LASTS}::interval)`);
+		insert into sign_ins (token_hash, user_id, expires_at, resets_password_until)
+		values (${hashToken(token)}, ${userId}, now() + ${SIGN_IN_LASTS}::interval, now() + ${resetsFor}::interval)`);
 	return { token };
 }
 

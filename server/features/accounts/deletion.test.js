@@ -1,0 +1,40 @@
+import { expect, test } from "vitest";
+import { PASSWORD } from "../../testing/client.js";
+import { requestLink } from "../../testing/mail.js";
+import { useServer } from "../../testing/server.js";
+import { NO_TRACES, tracesOf } from "../../testing/traces.js";
+
+const server = useServer();
+
+test("deleting an account leaves the person in no table and no outbox, and keeps their records", async () => {
+	const name = "Zéphyrine Quillfeather";
+	const { admin, property } = await server.openHotel();
+	const leaver = await server.hire(property, "manager", { name });
+	const asset = await leaver.post(
+		"/assets",
+		{ property_id: property.id, name: "Boiler" },
+		{ "Idempotency-Key": "one" },
+	);
+	await (await server.signUp()).post("/invites", { email: leaver.email, role: "manager" });
+	await requestLink(server, leaver.email);
+
+	const before = await tracesOf(server, leaver.email);
+	expect(before.tables).toEqual(["public.invites", "public.magic_links", "public.users"]);
+	expect(before.files).toHaveLength(2);
+
+	expect(await leaver.delete("/me")).toMatchObject({ id: leaver.userId, name });
+	for (const text of [name, "Quillfeather", leaver.email]) expect(await tracesOf(server, text)).toEqual(NO_TRACES);
+	expect((await leaver.call("GET", "/me")).status).toBe(401);
+	await expect(server.anonymous.post("/auth/login", { email: leaver.email, password: PASSWORD })).rejects.toThrow(
+		"401",
+	);
+	expect((await admin.get(`/assets/${asset.id}`)).name).toBe("Boiler");
+});
+
+test("the last Admin, even one who is alone, cannot be deleted until there is another", async () => {
+	const { admin, property } = await server.openHotel();
+	const { status, body } = await admin.call("DELETE", "/me");
+	expect([status, body.code]).toEqual([409, "last_admin"]);
+	await server.hire(property, "admin");
+	expect((await admin.call("DELETE", "/me")).status).toBe(200);
+});
