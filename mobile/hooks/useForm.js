@@ -1,10 +1,14 @@
 import { newId } from "@/utils/newId";
 import { useRef, useState } from "react";
 import { set, useForm as useHookForm } from "react-hook-form";
+import { z } from "zod";
 import { describeIssue } from "@rules/fields";
 
 /** Field errors that only the app's own schemas raise, beside FIELD_ERRORS. */
 export const APP_FIELD_ERRORS = ["invalid_server", "repeated"];
+
+/** The schema of a form that is only a button. */
+export const NO_FIELDS = z.object({});
 
 const resolverFor = (schema) => (values) => {
 	const { success, data, error } = schema.safeParse(values);

@@ -33,6 +33,11 @@ export async function dropPhoto(photo) {
 	if (file.exists) file.delete();
 }
 
+export async function dropPhotosOf(owner) {
+	const folder = folderOf(owner);
+	if (folder.exists) folder.delete();
+}
+
 /** The photo as this platform's FormData takes it. */
 export async function photoPart(photo) {
 	const file = fileOf(photo);

@@ -1,5 +1,5 @@
 import { newId } from "@/utils/newId";
-import { del, get, set } from "idb-keyval";
+import { del, delMany, get, keys, set } from "idb-keyval";
 import { currentSession, ownerOf } from "@/stores/session";
 import { PALETTES } from "@/constants/tokens";
 import { fitPhoto, JPEG_QUALITY } from "@/utils/photoSize";
@@ -35,6 +35,8 @@ export async function keepPhoto(image) {
 }
 
 export const dropPhoto = (photo) => del(keyOf(photo));
+
+export const dropPhotosOf = async (owner) => delMany((await keys()).filter((key) => key.startsWith(`${owner}/`)));
 
 export async function photoPart(photo) {
 	const bytes = await get(keyOf(photo));

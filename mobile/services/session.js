@@ -1,8 +1,9 @@
 import { usePreferences } from "@/stores/preferences";
 import { currentSession, ownerOf, useSession } from "@/stores/session";
-import { closeUserStores, openUserStores } from "@/stores/userStore";
+import { closeUserStores, eraseUserStores, openUserStores } from "@/stores/userStore";
 import { secrets } from "./device";
 import { checkServer, send } from "./http";
+import { dropPhotosOf } from "./photoFiles";
 
 const SECRET = "session";
 
@@ -26,10 +27,19 @@ export async function authenticate(server, path, body) {
 	await checkServer(server);
 	const { token } = await send({ server }, "POST", path, { body });
 	const me = await send({ server, token }, "GET", "/me");
-	const session = { server, token, userId: me.id };
+	const session = { server, token, userId: me.id, email: me.email };
+	// A link can be opened while someone else is signed in.
+	if (currentSession()) await signOut();
 	await secrets.set(SECRET, JSON.stringify(session));
 	usePreferences.setState({ server });
 	await enter(session);
+}
+
+/** Asks for a magic link, and remembers the server, so that its link opens with no question. */
+export async function requestLink(server, body) {
+	await checkServer(server);
+	await send({ server }, "POST", "/auth/magic-link", { body });
+	usePreferences.setState({ server });
 }
 
 /** Forgets the token. The user's cache and drafts stay on the device, closed, for when they return. */
@@ -43,4 +53,10 @@ export async function signOut() {
 	// Signing out must work offline, where the server cannot be told.
 	send(currentSession(), "POST", "/auth/logout").catch(() => {});
 	await endSession();
+}
+
+/** Ends a deleted account's session, and removes all that the device kept for it. */
+export async function eraseSession(session) {
+	await endSession();
+	await Promise.all([eraseUserStores(ownerOf(session)), dropPhotosOf(ownerOf(session))]);
 }

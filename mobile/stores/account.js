@@ -1,5 +1,7 @@
 import { accountService } from "@/services/account";
+import { eraseSession } from "@/services/session";
 import { usePreferences } from "./preferences";
+import { currentSession } from "./session";
 import { createUserStore } from "./userStore";
 
 /** The user, their properties (null until first loaded) and the one they are working in. */
@@ -42,10 +44,42 @@ export function chooseLanguage(language) {
 	refreshAccount().catch(() => {});
 }
 
-export async function createProperty(fields, key) {
-	const property = await accountService.createProperty(fields, key);
-	useAccount.setState(({ properties }) => ({
-		properties: [...(properties ?? []).filter(({ id }) => id !== property.id), property],
-		propertyId: property.id,
-	}));
+export const rename = async (name) => useAccount.setState({ me: await accountService.updateMe({ name }) });
+
+export async function setPassword(fields) {
+	await accountService.setPassword(fields);
+	useAccount.setState(({ me }) => ({ me: { ...me, password_required: false } }));
+}
+
+export async function deleteAccount() {
+	const session = currentSession();
+	await accountService.deleteMe();
+	await eraseSession(session);
+}
+
+/** Sends the user to the property picker, which loads the organisation that they have just gained. */
+const showPicker = () => chooseProperty(null);
+
+export const acceptInvite = (token) => accountService.acceptInvite(token).then(showPicker);
+
+export const createOrganisation = (name, key) =>
+	accountService.createOrganisation({ name, language: usePreferences.getState().language }, key).then(showPicker);
+
+function putProperty(property) {
+	const properties = useAccount.getState().properties ?? [];
+	const known = properties.some(({ id }) => id === property.id);
+	useAccount.setState({
+		properties: known
+			? properties.map((each) => (each.id === property.id ? property : each))
+			: [...properties, property],
+	});
+}
+
+export const updateProperty = async (id, fields) => putProperty(await accountService.updateProperty(id, fields));
+
+/** A retry may find the property already made by a try whose reply was lost, without what was edited since. */
+export async function createProperty(fields, { key, retry }) {
+	const created = await accountService.createProperty(fields, key);
+	putProperty(retry ? await accountService.updateProperty(created.id, fields) : created);
+	chooseProperty(created.id);
 }

@@ -1,7 +1,7 @@
 import { create } from "zustand";
 
 /**
- * `session` is `{ server, token, userId }`, or null when signed out. `ready` turns true once the saved one is loaded,
+ * `session` is `{ server, token, userId, email }`, or null when signed out. `ready` turns true once the saved one is loaded,
  * and `expired` says that the server, not the user, ended the last one. services/session.js changes these.
  */
 export const useSession = create(() => ({ ready: false, session: null, expired: false }));

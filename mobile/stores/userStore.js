@@ -31,10 +31,12 @@ export function createUserStore(name, initial, keep = (state) => state) {
 	return store;
 }
 
+const keysUnder = async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+
 /** Reads all of an owner's stores at once, so that screens open from them without waiting. */
 export async function openUserStores(owner) {
 	const prefix = `${owner}/`;
-	const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+	const keys = await keysUnder(prefix);
 	opened = { prefix, saved: new Map(await AsyncStorage.multiGet(keys)) };
 	resets.forEach((reset) => reset());
 }
@@ -43,3 +45,5 @@ export function closeUserStores() {
 	opened = null;
 	resets.forEach((reset) => reset());
 }
+
+export const eraseUserStores = async (owner) => AsyncStorage.multiRemove(await keysUnder(`${owner}/`));

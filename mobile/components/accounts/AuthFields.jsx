@@ -1,6 +1,8 @@
-import { Field } from "@/components/ui";
+import { LIMITS } from "@rules/limits";
+import { Button, ErrorNote, Field } from "@/components/ui";
 import { useT } from "@/hooks/useT";
 import { FIXED_SERVER } from "@/services/device";
+import { isUnanswered } from "@/services/http";
 
 const VERBATIM = { autoCapitalize: "none", autoCorrect: false };
 
@@ -20,7 +22,7 @@ export function ServerField({ control }) {
 	);
 }
 
-export function EmailField({ control }) {
+export function EmailField({ control, autoComplete = "email" }) {
 	const t = useT();
 	return (
 		<Field
@@ -28,8 +30,40 @@ export function EmailField({ control }) {
 			name="email"
 			label={t("auth.email")}
 			inputMode="email"
-			autoComplete="email"
+			autoComplete={autoComplete}
 			{...VERBATIM}
 		/>
+	);
+}
+
+export function NameField({ control }) {
+	const t = useT();
+	return <Field control={control} name="name" label={t("auth.name")} autoComplete="name" autoCapitalize="words" />;
+}
+
+/** A form's last field, whose Enter key sends it. `isNew` is for a password that is being chosen. */
+export function PasswordField({ control, submit, label, isNew }) {
+	const t = useT();
+	return (
+		<Field
+			control={control}
+			name="password"
+			label={label ?? t("auth.password")}
+			hint={isNew ? t("auth.passwordHint", { limit: LIMITS.passwordMin }) : undefined}
+			secret
+			autoComplete={isNew ? "new-password" : "current-password"}
+			enterKeyHint="go"
+			onSubmitEditing={() => submit()}
+		/>
+	);
+}
+
+/** The button that sends a form, under the reason why the last try failed. */
+export function Submit({ form: { submit, busy, error }, ...button }) {
+	return (
+		<>
+			<ErrorNote error={error} onRetry={isUnanswered(error) ? submit : undefined} />
+			<Button busy={busy} onPress={submit} {...button} />
+		</>
 	);
 }

@@ -38,7 +38,7 @@ export function PropertiesScreen() {
 			title={t("properties.title")}
 			subtitle={me.email}
 			back={current && "/"}
-			footer={!current && <SignOutButton />}
+			footer={!current && <AccountButtons />}
 		>
 			{properties.length ? (
 				<>
@@ -57,6 +57,8 @@ export function PropertiesScreen() {
 					</Card>
 					{create}
 				</>
+			) : me.members.length === 0 ? (
+				<NoOrganisation />
 			) : (
 				<EmptyState
 					icon="business-outline"
@@ -67,5 +69,25 @@ export function PropertiesScreen() {
 				</EmptyState>
 			)}
 		</Screen>
+	);
+}
+
+/** Settings needs a property, so these two are offered here until one is open. */
+function AccountButtons() {
+	const t = useT();
+	return (
+		<>
+			<Button variant="quiet" title={t("menu.account")} onPress={() => router.push("/account")} />
+			<SignOutButton />
+		</>
+	);
+}
+
+function NoOrganisation() {
+	const t = useT();
+	return (
+		<EmptyState icon="people-outline" title={t("account.noOrganisation")} message={t("account.noOrganisationHint")}>
+			<Button icon="add" title={t("account.createOrganisation")} onPress={() => router.push("/organisations/new")} />
+		</EmptyState>
 	);
 }

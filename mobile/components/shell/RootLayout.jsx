@@ -9,6 +9,7 @@ import { makeStyles, useTheme } from "@/hooks/useTheme";
 import { watchConnection } from "@/services/connection";
 import { describePage } from "@/services/device";
 import { restoreSession } from "@/services/session";
+import { useAccount } from "@/stores/account";
 import { usePreferences } from "@/stores/preferences";
 import { useSession } from "@/stores/session";
 import { OfflineBanner } from "./OfflineBanner";
@@ -21,6 +22,7 @@ export function RootLayout() {
 	const language = usePreferences((state) => state.language);
 	const ready = useSession((state) => state.ready);
 	const signedIn = useSession((state) => Boolean(state.session));
+	const needsPassword = useAccount((state) => Boolean(state.me?.password_required));
 
 	useEffect(() => void restoreSession(), []);
 	useEffect(() => (ready ? watchConnection() : undefined), [ready]);
@@ -36,12 +38,16 @@ export function RootLayout() {
 					<SafeAreaView edges={["top", "left", "right"]} style={styles.page}>
 						<OfflineBanner />
 						<Stack screenOptions={{ headerShown: false }}>
-							<Stack.Protected guard={signedIn}>
+							<Stack.Protected guard={signedIn && !needsPassword}>
 								<Stack.Screen name="(app)" />
+							</Stack.Protected>
+							<Stack.Protected guard={signedIn && needsPassword}>
+								<Stack.Screen name="new-password" />
 							</Stack.Protected>
 							<Stack.Protected guard={!signedIn}>
 								<Stack.Screen name="sign-in" />
 								<Stack.Screen name="sign-up" />
+								<Stack.Screen name="magic-link" />
 							</Stack.Protected>
 						</Stack>
 						<Overlays />

@@ -1,1 +1,107 @@
-export default {};
+export default {
+	links: {
+		ask: "Se connecter avec un lien par e-mail",
+		askIntro:
+			"Aucun mot de passe n’est requis. Le lien permet aussi de créer un compte ou de remplacer un mot de passe oublié.",
+		send: "Envoyer le lien",
+		sentTitle: "Consultez vos e-mails",
+		sent: "Un lien a été envoyé à %{email}. Il ne sert qu’une fois, pendant 10 minutes.",
+		usePassword: "Utiliser un mot de passe",
+		title: "Votre lien de connexion",
+		signInAs: "Continuer en tant que %{email}.",
+		signUpAs: "Créez un compte pour %{email}.",
+		organisationHint: "Laissez vide si vous rejoignez l’équipe de quelqu’un d’autre.",
+		incomplete: "Ce lien est incomplet. Rouvrez-le depuis l’e-mail.",
+		otherServer:
+			"Ce lien mène à un serveur que cette application n’utilise pas. Ne continuez que si c’est celui de votre hôtel.",
+		useServer: "Utiliser ce serveur",
+		openApp: "Ouvrir dans l’application mobile",
+	},
+	join: {
+		title: "Invitation",
+		offer: "%{email} a reçu une invitation à rejoindre %{organisation}. Rôle : %{role}.",
+		accept: "Accepter l’invitation",
+		signInFirst:
+			"Cette adresse a déjà un compte. Saisissez son mot de passe, ou connectez-vous avec un lien par e-mail puis rouvrez cette invitation.",
+	},
+	properties: {
+		edit: "Modifier l’établissement",
+	},
+	account: {
+		saveName: "Enregistrer le nom",
+		nameSaved: "Nom enregistré",
+		currentPassword: "Mot de passe actuel",
+		currentPasswordHint:
+			"Laissez vide si vous n’en avez pas ou si vous venez de vous connecter avec un lien par e-mail.",
+		newPassword: "Nouveau mot de passe",
+		savePassword: "Enregistrer le mot de passe",
+		passwordSaved: "Mot de passe enregistré. Vos autres appareils ont été déconnectés.",
+		choosePassword: "Choisissez un nouveau mot de passe",
+		choosePasswordWhy:
+			"Vous avez confirmé que cette adresse est la vôtre. Au cas où quelqu’un d’autre l’aurait inscrite, l’ancien mot de passe ne fonctionne plus.",
+		organisations: "Organisations",
+		newOrganisation: "Nouvelle organisation",
+		createOrganisation: "Créer une organisation",
+		noOrganisation: "Vous ne faites partie d’aucune équipe",
+		noOrganisationHint: "Ouvrez une invitation de l’administrateur de votre hôtel, ou créez votre propre organisation.",
+		delete: "Supprimer mon compte",
+		deleteTitle: "Supprimer votre compte ?",
+		whatGoes:
+			"Ce qui disparaît : vos nom, adresse e-mail, numéro de téléphone, alertes et accès à toutes les organisations, ainsi que le travail non envoyé de cet appareil. C’est irréversible.",
+		whatStays:
+			"Ce qui reste : les ordres de travail, commentaires, photos et l’historique des chambres que vous avez ajoutés, sous le nom « %{former} ».",
+		deleteAction: "Supprimer",
+		deleted: "Votre compte a été supprimé",
+	},
+	team: {
+		members: "Membres",
+		invited: "Invitations en attente",
+		invite: "Inviter quelqu’un",
+		send: "Envoyer l’invitation",
+		role: "Rôle",
+		roleHints: {
+			admin: "Peut tout faire, dans tous les établissements, et gère l’équipe.",
+			manager: "Gère les chambres, les interventions, les équipements, les plannings et les rapports.",
+			inspector: "Valide ou refuse les chambres nettoyées.",
+			housekeeper: "Nettoie les chambres et les envoie en inspection.",
+			technician: "Réalise les interventions attribuées et scanne les équipements.",
+		},
+		allProperties: "Tous les établissements",
+		noProperties: "Aucun établissement",
+		noAccessHint: "Si rien n’est coché, cette personne ne pourra ouvrir aucun établissement.",
+		delivery: {
+			sent: "L’invitation a été envoyée à %{email}.",
+			outbox: "Ce serveur n’est pas configuré pour envoyer des e-mails. Transmettez vous-même le lien à %{email}.",
+			failed: "L’e-mail n’a pas pu être envoyé. Transmettez vous-même le lien à %{email}.",
+		},
+		link: "Lien d’invitation",
+		linkHint: "Il ne sert qu’une fois, pendant 7 jours, et n’est affiché que maintenant.",
+		copy: "Copier le lien",
+		copied: "Lien copié",
+		notCopied: "Copie impossible. Sélectionnez le lien et copiez-le.",
+		revoke: "Révoquer",
+		revokeFor: "Révoquer l’invitation de %{email}",
+		revokeTitle: "Révoquer cette invitation ?",
+		revokeMessage: "Le lien de %{email} ne fonctionnera plus.",
+		saved: "Accès enregistré",
+		remove: "Retirer de l’équipe",
+		removeTitle: "Retirer %{name} ?",
+		removeMessage:
+			"Cette personne perd aussitôt son accès, et ses chambres et interventions ne sont plus attribuées. Son historique reste, sous le nom « %{former} ».",
+		removeAction: "Retirer",
+		removed: "%{name} ne fait plus partie de l’équipe",
+	},
+	errors: {
+		link_expired: "Ce lien a expiré ou a déjà servi. Demandez-en un autre.",
+		too_many_links: "Trop de liens ont été envoyés à cette adresse. Utilisez le dernier ou attendez 15 minutes",
+		mail_failed: "L’e-mail n’a pas pu être envoyé. Réessayez plus tard ou connectez-vous avec un mot de passe",
+		sign_in_to_join: "Cette adresse a déjà un compte. Connectez-vous pour accepter l’invitation",
+		invite_for_another: "Cette invitation est destinée à un autre compte",
+		already_member: "Cette personne fait déjà partie de l’équipe",
+		last_admin: "Une organisation doit avoir un administrateur. Nommez d’abord quelqu’un d’autre",
+	},
+	fieldErrors: {
+		unknown_property: "Choisissez des établissements de cette organisation",
+		not_current: "Ce n’est pas votre mot de passe actuel",
+	},
+};

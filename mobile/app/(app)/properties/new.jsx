@@ -1,1 +1,1 @@
-export { NewPropertyScreen as default } from "@/components/screens/NewPropertyScreen";
+export { NewPropertyScreen as default } from "@/components/screens/PropertyFormScreens";

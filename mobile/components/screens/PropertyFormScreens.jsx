@@ -1,16 +1,17 @@
 import { getCalendars } from "expo-localization";
 import { useCallback, useMemo, useState } from "react";
 import { propertySchema } from "@rules/accounts";
-import { Button, ErrorNote, Field, Picker, Screen, SearchPicker } from "@/components/ui";
+import { Submit } from "@/components/accounts/AuthFields";
+import { ErrorNote, Field, Picker, Screen, SearchPicker } from "@/components/ui";
 import { LANGUAGE_OPTIONS } from "@/constants/languages";
 import { useForm } from "@/hooks/useForm";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useRefresh } from "@/hooks/useRefresh";
 import { useT } from "@/hooks/useT";
 import { accountService } from "@/services/account";
-import { createProperty, useAccount } from "@/stores/account";
+import { createProperty, updateProperty, useAccount } from "@/stores/account";
 import { usePreferences } from "@/stores/preferences";
-import { goHome } from "@/utils/navigation";
+import { goBack, goHome } from "@/utils/navigation";
 
 const deviceZone = () => getCalendars()[0]?.timeZone ?? "UTC";
 
@@ -20,34 +21,60 @@ export function NewPropertyScreen() {
 	const organisations = members
 		.filter(({ role }) => role === "admin")
 		.map((member) => ({ value: member.org_id, label: member.organisation_name }));
-	const zones = useTimeZones();
 
-	const { control, submit, busy, dirty, error } = useForm({
+	const form = useForm({
 		schema: propertySchema,
 		defaults: {
 			name: "",
 			time_zone: deviceZone(),
 			default_language: usePreferences.getState().language,
-			org_id: organisations[0]?.value,
+			org_id: organisations.at(-1)?.value,
 		},
-		async onSubmit(fields, { key }) {
-			await createProperty(fields, key);
+		async onSubmit(fields, attempt) {
+			await createProperty(fields, attempt);
 			leave(goHome);
 		},
 	});
-	const leave = useLeaveGuard(dirty);
+	const leave = useLeaveGuard(form.dirty);
 
-	const footer = (
-		<>
-			<ErrorNote error={error} />
-			<Button title={t("properties.create")} busy={busy} onPress={submit} />
-		</>
-	);
 	return (
-		<Screen title={t("properties.new")} back="/properties" footer={footer}>
+		<Screen
+			title={t("properties.new")}
+			back="/properties"
+			footer={<Submit form={form} title={t("properties.create")} />}
+		>
 			{organisations.length > 1 && (
-				<Picker control={control} name="org_id" label={t("auth.organisation")} options={organisations} />
+				<Picker control={form.control} name="org_id" label={t("auth.organisation")} options={organisations} />
 			)}
+			<PropertyFields control={form.control} />
+		</Screen>
+	);
+}
+
+export function EditPropertyScreen({ property: { id, name, time_zone, default_language } }) {
+	const t = useT();
+	const form = useForm({
+		schema: propertySchema,
+		defaults: { name, time_zone, default_language },
+		async onSubmit(fields) {
+			await updateProperty(id, fields);
+			leave(() => goBack("/settings"));
+		},
+	});
+	const leave = useLeaveGuard(form.dirty);
+
+	return (
+		<Screen title={t("properties.edit")} back="/settings" footer={<Submit form={form} title={t("common.save")} />}>
+			<PropertyFields control={form.control} zone={time_zone} />
+		</Screen>
+	);
+}
+
+function PropertyFields({ control, zone = deviceZone() }) {
+	const t = useT();
+	const zones = useTimeZones(zone);
+	return (
+		<>
 			<Field control={control} name="name" label={t("properties.name")} autoCapitalize="words" />
 			<SearchPicker
 				control={control}
@@ -64,17 +91,17 @@ export function NewPropertyScreen() {
 				hint={t("properties.languageHint")}
 				options={LANGUAGE_OPTIONS}
 			/>
-		</Screen>
+		</>
 	);
 }
 
-/** The server's time zones, with the device's own first. Hermes cannot list them itself. */
-function useTimeZones() {
+/** The server's time zones, with this one first. Hermes cannot list them itself. */
+function useTimeZones(first) {
 	const [names, setNames] = useState([]);
 	const { error, refresh } = useRefresh(useCallback(async () => setNames(await accountService.timeZones()), []));
 	const options = useMemo(
-		() => [...new Set([deviceZone(), ...names])].map((name) => ({ value: name, label: name.replaceAll("_", " ") })),
-		[names],
+		() => [...new Set([first, ...names])].map((name) => ({ value: name, label: name.replaceAll("_", " ") })),
+		[first, names],
 	);
 	return { options, error, refresh };
 }

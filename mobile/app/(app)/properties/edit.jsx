@@ -1,0 +1,5 @@
+import { EditPropertyScreen } from "@/components/screens/PropertyFormScreens";
+import { forRoles } from "@/components/shell/forRoles";
+import { ADMIN_ROLES } from "@/constants/roles";
+
+export default forRoles(ADMIN_ROLES, EditPropertyScreen);

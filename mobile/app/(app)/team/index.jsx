@@ -1,0 +1,5 @@
+import { TeamScreen } from "@/components/screens/TeamScreen";
+import { forRoles } from "@/components/shell/forRoles";
+import { ADMIN_ROLES } from "@/constants/roles";
+
+export default forRoles(ADMIN_ROLES, TeamScreen);

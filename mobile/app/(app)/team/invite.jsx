@@ -1,0 +1,5 @@
+import { InviteScreen } from "@/components/screens/InviteScreen";
+import { forRoles } from "@/components/shell/forRoles";
+import { ADMIN_ROLES } from "@/constants/roles";
+
+export default forRoles(ADMIN_ROLES, InviteScreen);

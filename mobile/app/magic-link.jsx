@@ -1,0 +1,1 @@
+export { LinkRequestScreen as default } from "@/components/screens/LinkRequestScreen";
