@@ -37,7 +37,7 @@ export async function startServer(config) {
 		app.decorate("config", config);
 		app.decorate("db", db);
 		app.decorate("dataFolder", dataFolder.path);
-		app.decorate("photoStore", openPhotoStore(dataFolder.path));
+		app.decorate("photoStore", openPhotoStore(dataFolder.path, config.s3));
 		app.decorate("mailer", await openMailer(config, dataFolder.path, app.log));
 		app.decorate("labelReader", labelReader);
 		app.decorate("jobs", createJobs(db, app.log));

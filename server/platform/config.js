@@ -10,6 +10,10 @@ const settings = z.object({
 	TRUST_PROXY: z.string().optional(),
 	DATA_DIR: z.string().default(envPaths("hotel-ops", { suffix: "" }).data),
 	DATABASE_URL: z.string().optional(),
+	S3_URL: z.url({ protocol: /^https?$/ }).optional(),
+	S3_ACCESS_KEY_ID: z.string().optional(),
+	S3_SECRET_ACCESS_KEY: z.string().optional(),
+	S3_REGION: z.string().default("us-east-1"),
 	SECRET_KEY: z.string().optional(),
 	SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
 	MAIL_FROM: z.string().default("Hotel Ops <hotel-ops@localhost>"),
@@ -20,6 +24,8 @@ const settings = z.object({
 	LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
 });
 
+const baseUrl = (url) => url?.replace(/\/+$/, "");
+
 /** The server's settings, from environment variables. A blank variable counts as unset. */
 export function readConfig(env) {
 	const given = Object.entries(env).filter(([, value]) => value?.trim());
@@ -29,14 +35,20 @@ export function readConfig(env) {
 	return {
 		host: data.HOST,
 		port: data.PORT,
-		publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ""),
+		publicUrl: baseUrl(data.PUBLIC_URL),
 		trustProxy: data.TRUST_PROXY,
 		dataDir: data.DATA_DIR === "memory" ? null : resolve(data.DATA_DIR),
 		databaseUrl: data.DATABASE_URL,
+		s3: data.S3_URL && {
+			url: baseUrl(data.S3_URL),
+			accessKeyId: data.S3_ACCESS_KEY_ID,
+			secretAccessKey: data.S3_SECRET_ACCESS_KEY,
+			region: data.S3_REGION,
+		},
 		secretKey: data.SECRET_KEY,
 		smtpUrl: data.SMTP_URL,
 		mailFrom: data.MAIL_FROM,
-		hmsMockUrl: data.HMS_MOCK_URL?.replace(/\/+$/, ""),
+		hmsMockUrl: baseUrl(data.HMS_MOCK_URL),
 		labelReader: data.LABEL_READER,
 		labelModelDir: data.LABEL_MODEL_DIR,
 		logLevel: data.LOG_LEVEL,
