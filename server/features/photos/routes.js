@@ -3,27 +3,44 @@ import { z } from "zod";
 import { id, oneOf } from "../../../rules/fields.js";
 import { LIMITS } from "../../../rules/limits.js";
 import { insertRow } from "../../platform/database/statements.js";
+import { AppError } from "../../platform/errors.js";
 import { idParams, timestamp } from "../../platform/http/schemas.js";
 import { photoUpload } from "../../platform/http/uploads.js";
 import { shrinkToJpeg } from "../../platform/images.js";
 
 const THUMBNAIL_EDGE = 320;
 
-const Photo = z.object({ id, asset_id: id.nullable(), storage_path: z.string(), created_at: timestamp });
+const Photo = z.object({
+	id,
+	work_order_id: id.nullable(),
+	asset_id: id.nullable(),
+	storage_path: z.string(),
+	created_at: timestamp,
+});
 
 const loadPhoto = (tx, photoId) => tx.one(sql`select * from photos where id = ${photoId}`);
 
+/** The property of the one record that a photo is for, if the user can see that record. */
+function propertyOf(tx, { work_order_id, asset_id }) {
+	if (Boolean(work_order_id) === Boolean(asset_id)) throw new AppError("photo_record_required");
+	const table = work_order_id ? sql`work_orders` : sql`assets`;
+	return tx.one(sql`select property_id from ${table} where id = ${work_order_id ?? asset_id}`);
+}
+
 export async function photoRoutes(app) {
 	/** The file is stored before the row commits, so a photo that is listed can always be opened. */
-	async function addPhoto(tx, { asset_id }, jpeg) {
-		const { property_id } = await tx.one(sql`select property_id from assets where id = ${asset_id}`);
-		const photo = await loadPhoto(tx, await insertRow(tx, "photos", { property_id, asset_id }));
+	async function addPhoto(tx, { work_order_id, asset_id }, jpeg) {
+		const { property_id } = await propertyOf(tx, { work_order_id, asset_id });
+		const photo = await loadPhoto(tx, await insertRow(tx, "photos", { property_id, work_order_id, asset_id }));
 		await app.photoStore.put(photo.storage_path, jpeg);
 		return photo.id;
 	}
 
 	app.post("/photos", {
-		...photoUpload({ asset_id: id }, { summary: "Attach a photo to a record", response: { 201: Photo } }),
+		...photoUpload(
+			{ work_order_id: id.optional(), asset_id: id.optional() },
+			{ summary: "Attach a photo to a record", response: { 201: Photo } },
+		),
 		async handler(request, reply) {
 			const jpeg = await shrinkToJpeg(request.body.photo, LIMITS.photoEdge);
 			reply.code(201);

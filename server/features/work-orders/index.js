@@ -1,1 +1,7 @@
-export async function workOrders() {}
+import { commentRoutes } from "./comments.js";
+import { orderRoutes } from "./routes.js";
+
+export async function workOrders(app) {
+	await app.register(orderRoutes);
+	await app.register(commentRoutes);
+}
