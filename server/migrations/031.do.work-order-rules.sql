@@ -84,7 +84,8 @@ begin
 		perform refuse('not_found');
 	elsif work_order.assignee_id is not distinct from assignee then
 		return;
-	elsif work_order.closed_at is not null then
+	-- One request may both close an order and say who did the work.
+	elsif work_order.closed_at <> now() then
 		perform refuse('order_closed');
 	end if;
 	update work_orders set assignee_id = assignee where id = order_id;

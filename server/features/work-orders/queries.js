@@ -31,12 +31,10 @@ export async function createOrder(tx, fields) {
 export async function changeOrder(tx, id, { assignee_id, ...changes }) {
 	if (assignee_id === undefined) return loadOrder(tx, await updateRow(tx, "work_orders", id, changes));
 
-	// Assigned first where the same call closes the order, and otherwise last, since it may end the user's access.
-	const reassign = () => tx.query(sql`select reassign_work_order(${id}, ${assignee_id})`);
-	if (["completed", "cancelled"].includes(changes.status)) await reassign();
 	if (Object.keys(changes).length > 0) await updateRow(tx, "work_orders", id, changes);
 	const order = await loadOrder(tx, id);
-	await reassign();
+	// Last, since it may end the user's access.
+	await tx.query(sql`select reassign_work_order(${id}, ${assignee_id})`);
 	return { ...order, assignee_id, ...(await tx.one(sql`select member_name(${assignee_id}) as assignee_name`)) };
 }
 

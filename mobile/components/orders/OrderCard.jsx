@@ -1,0 +1,58 @@
+import { router } from "expo-router";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { Badge, Card, Detail, Row, Stack, Text } from "@/components/ui";
+import { useT } from "@/hooks/useT";
+import { useProperty } from "@/stores/account";
+import { formatMoment, isPast } from "@/utils/dates";
+import { ORDER_STATUS_TONES, placeOf, PRIORITY_TONES } from "@/utils/orders";
+
+function badgesOf(t, order) {
+	return [
+		{ label: t(`orders.priorities.${order.priority}`), tone: PRIORITY_TONES[order.priority] },
+		{ label: t(`orders.statuses.${order.status}`), tone: ORDER_STATUS_TONES[order.status] },
+		!order.closed_at && isPast(order.due_at) && { label: t("orders.overdue"), tone: "danger" },
+		order.pm_schedule_id && { label: t("orders.preventive"), tone: "review" },
+	].filter(Boolean);
+}
+
+export function OrderBadges({ order }) {
+	const t = useT();
+	return (
+		<Row wrap gap="xs">
+			{badgesOf(t, order).map((badge) => (
+				<Badge key={badge.label} {...badge} />
+			))}
+		</Row>
+	);
+}
+
+export const OrderCard = memo(function OrderCard({ order }) {
+	const t = useT();
+	const { time_zone } = useProperty();
+	const place = placeOf(t, order);
+	const when = formatMoment(t, order.closed_at ?? order.due_at, time_zone);
+	return (
+		<Card
+			stripe={order.closed_at ? ORDER_STATUS_TONES[order.status] : PRIORITY_TONES[order.priority]}
+			label={[order.title, place, ...badgesOf(t, order).map(({ label }) => label)].filter(Boolean).join(", ")}
+			onPress={() => router.push(`/orders/${order.id}`)}
+			style={styles.card}
+		>
+			<Stack gap="sm">
+				<Text variant="large" numberOfLines={2}>
+					{order.title}
+				</Text>
+				<OrderBadges order={order} />
+			</Stack>
+			<Stack gap="xs">
+				<Detail icon="location-outline">{place}</Detail>
+				<Detail icon="cube-outline">{order.asset_name}</Detail>
+				<Detail icon="person-outline">{order.assignee_name ?? (!order.closed_at && t("orders.unassigned"))}</Detail>
+				<Detail icon="time-outline">{when && t(order.closed_at ? "orders.closedOn" : "orders.dueOn", { when })}</Detail>
+			</Stack>
+		</Card>
+	);
+});
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });

@@ -1,0 +1,27 @@
+import { MANAGER_ROLES } from "@/constants/roles";
+import { orderService } from "@/services/orders";
+import { changesTo } from "@/utils/orders";
+import { attachPhotos } from "./orderPhotos";
+import { orders } from "./orders";
+
+export const updateOrder = async (id, changes) => orders.put(await orderService.update(id, changes));
+
+/** Whether a member may still read an order that they have just changed, and perhaps handed to someone else. */
+export const canFollow = (member, order) =>
+	MANAGER_ROLES.includes(member.role) || [order.assignee_id, order.created_by].includes(member.id);
+
+/**
+ * Creates an order at most once for `key`, and then starts to send its kept photos, which cannot fail it.
+ * If an earlier try was saved and only its reply was lost, a retry goes on to send what the user has changed since.
+ */
+export async function createOrder(fields, photos, { key, retry }) {
+	let order = orders.put(await orderService.create(fields, key));
+	if (retry) {
+		const changes = changesTo(order, fields);
+		// That difference is the server's doing, not the user's.
+		if (order.priority_auto_raised && changes.priority !== "urgent") delete changes.priority;
+		if (Object.keys(changes).length > 0) order = await updateOrder(order.id, changes);
+	}
+	attachPhotos(order.id, photos);
+	return order;
+}
