@@ -40,7 +40,7 @@ export default {
 			area: "Zona",
 			asset: "Equipo",
 			priority: "Prioridad",
-			assignee: "Responsable",
+			assignee: "Asignada a",
 			due: "Fecha límite",
 			resolution: "Resolución",
 		},

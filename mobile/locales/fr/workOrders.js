@@ -40,7 +40,7 @@ export default {
 			area: "Zone",
 			asset: "Équipement",
 			priority: "Priorité",
-			assignee: "Responsable",
+			assignee: "Attribuée à",
 			due: "Échéance",
 			resolution: "Résolution",
 		},
