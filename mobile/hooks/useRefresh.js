@@ -1,9 +1,11 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useRef, useState } from "react";
+import { onGap } from "@/services/stream";
 import { useConnection } from "@/stores/connection";
 
 /**
- * Runs `load` whenever the screen comes into view, `load` changes or the connection returns. `load` must be stable.
+ * Runs `load` whenever the screen comes into view, `load` changes, the connection returns or the stream has had a
+ * gap, and every 15 s while the stream is down. `load` must be stable.
  * Returns the latest run's `error`, and `refresh` to run it again.
  */
 export function useRefresh(load) {
@@ -23,7 +25,8 @@ export function useRefresh(load) {
 	useFocusEffect(
 		useCallback(() => {
 			refresh();
-			return useConnection.subscribe(({ online }) => online && refresh());
+			const stops = [useConnection.subscribe(({ online }) => online && refresh()), onGap(refresh)];
+			return () => stops.forEach((stop) => stop());
 		}, [refresh]),
 	);
 

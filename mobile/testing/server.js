@@ -62,6 +62,8 @@ const ROUTES = {
 		members: [{ org_id: "group", organisation_name: "Harbour Group", role: server.role }],
 	}),
 	"GET /properties": () => ({ items: [PROPERTY], next_cursor: null }),
+	"GET /rooms": () => ({ items: [], next_cursor: null }),
+	"GET /room-transitions": () => ({ items: [], next_cursor: null }),
 	"POST /assets/scan": () => READING,
 	"GET /assets": ({ query }) => ({
 		items: server.assets.filter(({ serial }) => !query.serial || serial === query.serial).map(withPhotos),

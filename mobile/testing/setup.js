@@ -22,6 +22,7 @@ jest.mock("expo-crypto", () => ({
 	getRandomValues: (bytes) => jest.requireActual("node:crypto").getRandomValues(bytes),
 }));
 jest.mock("@expo/vector-icons/Ionicons", () => () => null);
+jest.mock("socket.io-client", () => jest.requireActual("./socket"));
 jest.mock("expo-camera", () => jest.requireActual("./phone").modules.camera);
 jest.mock("expo-file-system", () => jest.requireActual("./phone").modules.fileSystem);
 jest.mock("expo-image-manipulator", () => jest.requireActual("./phone").modules.manipulator);

@@ -1,13 +1,20 @@
 import { Stack } from "expo-router";
+import { useEffect } from "react";
 import { ErrorState, Screen, Skeleton } from "@/components/ui";
 import { SignOutButton } from "@/components/settings/SignOutButton";
 import { useRefresh } from "@/hooks/useRefresh";
+import { onStream, openStream } from "@/services/stream";
 import { refreshAccount, useAccount } from "@/stores/account";
+import { useSession } from "@/stores/session";
 
-/** Keeps the account fresh. Its screens open from the cached one, and wait only the first time on a device. */
+/** Keeps the stream open and the account fresh. Its screens open from the cached one, and wait only the first time on a device. */
 export function SignedInLayout() {
 	const known = useAccount((state) => Boolean(state.me));
 	const { error, refresh } = useRefresh(refreshAccount);
+	const session = useSession((state) => state.session);
+
+	useEffect(() => (session ? openStream(session) : undefined), [session]);
+	useEffect(() => onStream("property", refresh), [refresh]);
 
 	if (known) return <Stack screenOptions={{ headerShown: false }} />;
 	return (

@@ -1,0 +1,5 @@
+import { EditRoomScreen } from "@/components/screens/RoomFormScreens";
+import { forRoles } from "@/components/shell/forRoles";
+import { MANAGER_ROLES } from "@/constants/roles";
+
+export default forRoles(MANAGER_ROLES, EditRoomScreen);

@@ -1,0 +1,64 @@
+import { router } from "expo-router";
+import { memo } from "react";
+import { View } from "react-native";
+import { Icon, Tap, Text } from "@/components/ui";
+import { STATUS_TONES } from "@/constants/rooms";
+import { tinted } from "@/constants/tokens";
+import { useT } from "@/hooks/useT";
+import { makeStyles, useTheme } from "@/hooks/useTheme";
+import { useStaffName } from "@/hooks/useStaffName";
+
+/** A room on the Board. It fills the cell that it is given. */
+export const RoomTile = memo(function RoomTile({ room }) {
+	const t = useT();
+	const styles = useStyles();
+	const tone = STATUS_TONES[room.status];
+	const colour = useTheme().colors[tone];
+	const housekeeper = useStaffName(room.property_id, room.assigned_to);
+	const status = t(`rooms.statuses.${room.status}`);
+	const label = [t("rooms.one", room), status, room.failure_note && t("rooms.failed")];
+
+	return (
+		<Tap
+			label={label.filter(Boolean).join(", ")}
+			accessibilityHint={housekeeper}
+			onPress={() => router.push(`/rooms/${room.id}`)}
+			style={[styles.tile, tinted(colour)]}
+		>
+			<Text variant={room.number.length > 4 ? "small" : "heading"} bold numberOfLines={1} style={styles.number}>
+				{room.number}
+			</Text>
+			<View style={styles.corner}>
+				{room.failure_note ? (
+					<Icon name="alert-circle" size={16} tone="danger" />
+				) : (
+					<View style={[styles.dot, { backgroundColor: colour }]} />
+				)}
+			</View>
+			<View>
+				<Text variant="tiny" tone="muted" numberOfLines={1} style={styles.light}>
+					{housekeeper ?? room.type}
+				</Text>
+				<Text variant="tiny" tone={tone} numberOfLines={1}>
+					{status}
+				</Text>
+			</View>
+		</Tap>
+	);
+});
+
+const useStyles = makeStyles(({ radius, space }) => ({
+	tile: { flex: 1, justifyContent: "space-between", padding: space.sm, borderWidth: 1, borderRadius: radius.md },
+	number: { marginRight: space.md },
+	light: { fontWeight: "400" },
+	corner: {
+		position: "absolute",
+		top: space.xs,
+		right: space.xs,
+		width: 16,
+		height: 16,
+		alignItems: "center",
+		justifyContent: "center",
+	},
+	dot: { width: 8, height: 8, borderRadius: radius.pill },
+}));

@@ -1,0 +1,88 @@
+import { useState } from "react";
+import { failureSchema } from "@rules/rooms";
+import { Button, Dialog, ErrorNote, Field, Row } from "@/components/ui";
+import { MOVE_BUTTONS } from "@/constants/rooms";
+import { useForm } from "@/hooks/useForm";
+import { useT } from "@/hooks/useT";
+import { errorText } from "@/locales";
+import { toast } from "@/stores/overlays";
+import { moveRoom } from "@/stores/rooms";
+import { newId } from "@/utils/newId";
+
+const movedText = (t, room, to) => t("rooms.moved", { number: room.number, status: t(`rooms.statuses.${to}`) });
+
+/** A button for each of `moves`, from useMoves. A move that needs a note asks for it first. */
+export function MoveButtons({ room, moves }) {
+	const t = useT();
+	const [sending, setSending] = useState(null);
+	const [asking, setAsking] = useState(null);
+
+	async function send(to) {
+		setSending(to);
+		try {
+			await moveRoom(room, { to }, newId());
+			toast(movedText(t, room, to));
+		} catch (error) {
+			toast(errorText(t, error), "danger");
+		}
+		setSending(null);
+	}
+
+	return (
+		<Row wrap>
+			{moves.map(({ from, to, needs_note }) => {
+				const { name, ...look } = MOVE_BUTTONS[`${from} ${to}`];
+				return (
+					<Button
+						key={to}
+						grow
+						{...look}
+						title={t(`rooms.moves.${name}`)}
+						busy={sending === to}
+						disabled={Boolean(sending)}
+						onPress={() => (needs_note ? setAsking(to) : send(to))}
+					/>
+				);
+			})}
+			{asking && <FailDialog room={room} to={asking} onClose={() => setAsking(null)} />}
+		</Row>
+	);
+}
+
+function FailDialog({ room, to, onClose }) {
+	const t = useT();
+	const { control, submit, busy, dirty, error } = useForm({
+		schema: failureSchema,
+		defaults: { note: "" },
+		async onSubmit({ note }, { key }) {
+			await moveRoom(room, { to, note }, key).catch((failure) => {
+				// The refreshed room has left Inspection, and has taken this dialog with it.
+				if (failure.code === "stale_version") toast(errorText(t, failure), "danger");
+				throw failure;
+			});
+			toast(movedText(t, room, to));
+			onClose();
+		},
+	});
+
+	const actions = (
+		<>
+			<Button grow variant="secondary" title={t("common.cancel")} onPress={onClose} />
+			<Button grow variant="danger" title={t("rooms.moves.fail")} busy={busy} onPress={submit} />
+		</>
+	);
+	// Once a note is typed, a stray tap beside the dialog must not lose it.
+	return (
+		<Dialog title={t("inspection.failTitle", room)} actions={actions} onClose={() => dirty || onClose()}>
+			<Field
+				control={control}
+				name="note"
+				label={t("inspection.note")}
+				hint={t("inspection.noteHint")}
+				multiline
+				autoFocus
+			/>
+			<ErrorNote error={error} />
+		</Dialog>
+	);
+}

@@ -1,0 +1,48 @@
+import { router } from "expo-router";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { Badge, Card, Detail, Icon, Note, Row, Stack, Tap, Text } from "@/components/ui";
+import { STATUS_TONES } from "@/constants/rooms";
+import { useMoves } from "@/hooks/useMoves";
+import { useStaffName } from "@/hooks/useStaffName";
+import { useT } from "@/hooks/useT";
+import { useProperty } from "@/stores/account";
+import { formatMoment } from "@/utils/dates";
+import { placeOf } from "@/utils/roomText";
+import { MoveButtons } from "./MoveButtons";
+
+/** A room in a list, with the user's next actions on it. */
+export const RoomCard = memo(function RoomCard({ room }) {
+	const t = useT();
+	const { time_zone } = useProperty();
+	const moves = useMoves(room);
+	const housekeeper = useStaffName(room.property_id, room.assigned_to);
+	const title = t("rooms.one", room);
+	const status = t(`rooms.statuses.${room.status}`);
+	return (
+		<Card role="group" aria-label={title} stripe={STATUS_TONES[room.status]} style={styles.card}>
+			<Tap label={`${title}, ${status}`} onPress={() => router.push(`/rooms/${room.id}`)}>
+				<Stack gap="xs">
+					<Row>
+						<Row wrap grow>
+							<Text variant="large">{title}</Text>
+							<Stack>
+								<Badge label={status} tone={STATUS_TONES[room.status]} />
+							</Stack>
+						</Row>
+						<Icon name="chevron-forward" size={18} />
+					</Row>
+					<Detail icon="bed-outline">{placeOf(t, room)}</Detail>
+					<Detail icon="time-outline">
+						{t("rooms.since", { time: formatMoment(t, room.status_changed_at, time_zone) })}
+					</Detail>
+					<Detail icon="person-outline">{housekeeper}</Detail>
+				</Stack>
+			</Tap>
+			{room.failure_note && <Note tone="warning" title={t("rooms.failed")} message={room.failure_note} />}
+			{moves.length > 0 && <MoveButtons key={room.status} room={room} moves={moves} />}
+		</Card>
+	);
+});
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: "space-between" } });
