@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { RoomOrders } from "@/components/orders/RoomOrders";
 import { HousekeeperRow } from "@/components/rooms/HousekeeperRow";
 import { MoveButtons } from "@/components/rooms/MoveButtons";
 import { RoomHistory } from "@/components/rooms/RoomHistory";
@@ -37,6 +38,7 @@ function RoomDetail({ room, timeZone }) {
 				/>
 				<HousekeeperRow room={room} />
 			</Card>
+			<RoomOrders room={room} />
 			{/* The key reloads the history with each move. */}
 			<RoomHistory key={room.version} room={room} timeZone={timeZone} />
 		</Screen>
