@@ -16,7 +16,6 @@ export const accountService = {
 	me: () => request("GET", "/me"),
 	updateMe: (body) => request("PATCH", "/me", { body }),
 	setPassword: (body) => request("PUT", "/me/password", { body }),
-	deleteMe: () => request("DELETE", "/me"),
 	acceptInvite: (token) => request("POST", "/auth/invite/accept", { body: { token } }),
 	createOrganisation: (body, key) => request("POST", "/organisations", { body, key }),
 	properties,

@@ -55,8 +55,11 @@ export async function signOut() {
 	await endSession();
 }
 
-/** Ends a deleted account's session, and removes all that the device kept for it. */
-export async function eraseSession(session) {
+/** Deletes the account, and all that the device kept for it. */
+export async function deleteAccount() {
+	const session = currentSession();
+	// Not by `request`, which would drop this reply if another call met the 401 first and ended the session.
+	await send(session, "DELETE", "/me");
 	await endSession();
 	await Promise.all([eraseUserStores(ownerOf(session)), dropPhotosOf(ownerOf(session))]);
 }

@@ -1,7 +1,5 @@
 import { accountService } from "@/services/account";
-import { eraseSession } from "@/services/session";
 import { usePreferences } from "./preferences";
-import { currentSession } from "./session";
 import { createUserStore } from "./userStore";
 
 /** The user, their properties (null until first loaded) and the one they are working in. */
@@ -49,12 +47,6 @@ export const rename = async (name) => useAccount.setState({ me: await accountSer
 export async function setPassword(fields) {
 	await accountService.setPassword(fields);
 	useAccount.setState(({ me }) => ({ me: { ...me, password_required: false } }));
-}
-
-export async function deleteAccount() {
-	const session = currentSession();
-	await accountService.deleteMe();
-	await eraseSession(session);
 }
 
 /** Sends the user to the property picker, which loads the organisation that they have just gained. */

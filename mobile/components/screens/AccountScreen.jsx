@@ -7,7 +7,8 @@ import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useForm } from "@/hooks/useForm";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useT } from "@/hooks/useT";
-import { deleteAccount, rename, useAccount } from "@/stores/account";
+import { deleteAccount } from "@/services/session";
+import { rename, useAccount } from "@/stores/account";
 import { toast } from "@/stores/overlays";
 
 /** Needs no property, so that someone who has lost them all can still reach it. */
