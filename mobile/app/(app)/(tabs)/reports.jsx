@@ -1,0 +1,5 @@
+import { ReportsScreen } from "@/components/screens/ReportsScreen";
+import { forRoles } from "@/components/shell/forRoles";
+import { MANAGER_ROLES } from "@/constants/roles";
+
+export default forRoles(MANAGER_ROLES, ReportsScreen);

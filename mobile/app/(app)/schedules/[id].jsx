@@ -1,0 +1,5 @@
+import { EditScheduleScreen } from "@/components/screens/ScheduleFormScreens";
+import { forRoles } from "@/components/shell/forRoles";
+import { MANAGER_ROLES } from "@/constants/roles";
+
+export default forRoles(MANAGER_ROLES, EditScheduleScreen);

@@ -1,0 +1,3 @@
+import { request } from "./request";
+
+export const reportService = { get: (query) => request("GET", "/reports", { query }) };
