@@ -10,7 +10,6 @@ export const fieldErrors = {
 	above_zero: "must be greater than zero",
 	at_most: "must be at most {limit}",
 	reading_lower: "is lower than the last reading: set meter_replaced if the meter is new",
-	not_on_staff: "does not work at this property",
 	before_start: "is before the start of the range",
 	range_too_many_days: "must be within {limit} days of the start of the range",
 };

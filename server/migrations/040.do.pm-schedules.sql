@@ -76,8 +76,10 @@ for each row execute function settle_schedule();
 create function check_default_assignee() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
+	-- The lock makes a simultaneous change to this member wait, so that it then frees this schedule too.
+	perform from members where id = new.default_assignee for share;
 	if not exists (select from property_staff where property_id = new.property_id and member_id = new.default_assignee) then
-		perform refuse_field('default_assignee', 'not_on_staff');
+		perform refuse_field('default_assignee', 'assignee_elsewhere');
 	end if;
 	return new;
 end $$;

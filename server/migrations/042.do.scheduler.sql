@@ -25,6 +25,13 @@ language sql as $$
 	update pm_schedules set (next_due_local, next_due_at) = (select * from due_after(schedule, intervals)) where id = schedule.id
 $$;
 
+-- A calendar order is to be done by the end of its due day, and an hours order within 24 hours.
+create function generated_deadline(schedule pm_schedules) returns timestamptz
+language sql stable as $$
+	select coalesce((schedule.next_due_local::date + time '23:59') at time zone time_zone, scheduler_clock() + interval '24 hours')
+	from properties where id = schedule.property_id
+$$;
+
 -- The order is the server's work, not that of whoever set it off, who neither becomes its author nor misses its alert.
 create function insert_generated_order(schedule pm_schedules) returns uuid
 language plpgsql as $$
@@ -36,7 +43,7 @@ begin
 	insert into work_orders (property_id, asset_id, pm_schedule_id, title, assignee_id, due_at)
 	values (
 		schedule.property_id, schedule.asset_id, schedule.id, schedule.title, schedule.default_assignee,
-		coalesce(schedule.next_due_at, scheduler_clock())
+		generated_deadline(schedule)
 	)
 	returning id into order_id;
 	perform set_config('app.user_id', coalesce(caller, ''), true);

@@ -77,6 +77,5 @@ export default {
 		"above_zero": "This must be greater than zero",
 		"at_most": "Enter at most %{limit}",
 		"reading_lower": "This is lower than the last reading. If the meter is new, tick “Meter replaced”.",
-		"not_on_staff": "This person does not work at this property"
 	}
 };

@@ -77,6 +77,5 @@ export default {
 		"above_zero": "Debe ser mayor que cero",
 		"at_most": "Escribe como máximo %{limit}",
 		"reading_lower": "Es menor que la última lectura. Si el contador es nuevo, marca «Contador sustituido».",
-		"not_on_staff": "Esta persona no trabaja en este establecimiento"
 	}
 };

@@ -2,7 +2,7 @@ export default {
 	"meter": {
 		"title": "Compteur horaire",
 		"hours": "%{hours} h",
-		"none": "Aucun relevé pour l'instant",
+		"none": "Aucun relevé pour l’instant",
 		"add": "Ajouter un relevé",
 		"field": "Heures au compteur",
 		"last": "Dernier relevé : %{hours} h",
@@ -17,7 +17,7 @@ export default {
 		"voidReading": "Annuler le relevé",
 		"keep": "Le garder",
 		"voidTitle": "Annuler le relevé de %{hours} h ?",
-		"voidMessage": "Le compteur et ses plans reviennent au relevé précédent. L'ordre de travail qu'il a déclenché est annulé, sauf s'il est commencé.",
+		"voidMessage": "Le compteur et ses plans reviennent au relevé précédent. L’ordre de travail qu’il a déclenché est annulé, sauf s’il est commencé.",
 		"voided": "Annulé"
 	},
 	"schedules": {
@@ -29,7 +29,7 @@ export default {
 		"saved": "Plan enregistré",
 		"empty": "Aucun plan préventif",
 		"emptyHint": "Un responsable en crée un pour un équipement : il déclenche un ordre de travail selon les jours ou les heures de marche.",
-		"noneOnAsset": "Cet équipement n'a aucun plan.",
+		"noneOnAsset": "Cet équipement n’a aucun plan.",
 		"more": "Voir plus de plans",
 		"task": "Titre de la tâche",
 		"trigger": "Type de déclenchement",
@@ -39,11 +39,11 @@ export default {
 		},
 		"intervalDays": "Intervalle en jours",
 		"intervalHours": "Intervalle en heures",
-		"hoursHint": "Un nouveau plan compte à partir du relevé actuel de l'équipement.",
+		"hoursHint": "Un nouveau plan compte à partir du relevé actuel de l’équipement.",
 		"nextDue": "Prochaine échéance",
 		"assignee": "Intervenant par défaut",
 		"nobody": "Personne",
-		"activeField": "Actif : créer les ordres à l'échéance",
+		"activeField": "Actif : créer les ordres à l’échéance",
 		"states": {
 			"active": "Actif",
 			"paused": "En pause",
@@ -76,7 +76,6 @@ export default {
 		"whole_number": "Saisissez un nombre entier",
 		"above_zero": "La valeur doit être supérieure à zéro",
 		"at_most": "Saisissez au plus %{limit}",
-		"reading_lower": "C'est inférieur au dernier relevé. Si le compteur est neuf, cochez « Compteur remplacé ».",
-		"not_on_staff": "Cette personne ne travaille pas dans cet établissement"
+		"reading_lower": "C’est inférieur au dernier relevé. Si le compteur est neuf, cochez « Compteur remplacé ».",
 	}
 };

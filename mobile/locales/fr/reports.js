@@ -5,7 +5,7 @@ export default {
 		"allProperties": "Tous les établissements",
 		"period": "Période",
 		"lastDays": {
-			"one": "Aujourd'hui",
+			"one": "Aujourd’hui",
 			"other": "%{count} jours"
 		},
 		"chooseDates": "Dates…",
@@ -22,14 +22,14 @@ export default {
 		"ofInspected": "%{part} sur %{whole} inspectées",
 		"openOrders": "Ordres en cours",
 		"rightNow": "En ce moment",
-		"pmOnTime": "Préventif à l'heure",
+		"pmOnTime": "Préventif à l’heure",
 		"ofDue": "%{part} sur %{whole} à faire",
 		"perDay": "Remises en état par jour",
 		"roomsByStatus": "Chambres par statut, en ce moment",
 		"byPriority": "Ordres en cours par priorité",
 		"byAge": "Ordres en cours par ancienneté",
 		"ages": {
-			"under_a_day": "Moins d'un jour",
+			"under_a_day": "Moins d’un jour",
 			"under_a_week": "De 1 à 6 jours",
 			"under_a_month": "De 7 à 29 jours",
 			"older": "30 jours ou plus"

@@ -5,7 +5,7 @@ import { updateRow } from "../../platform/database/statements.js";
 import { idParams, listOf, propertyPageQuery, timestamp } from "../../platform/http/schemas.js";
 import { createAsset, listAssets, loadAsset } from "./queries.js";
 
-const Asset = z.object({
+export const Asset = z.object({
 	id,
 	property_id: id,
 	name: z.string(),
@@ -21,12 +21,14 @@ const Asset = z.object({
 	photo_ids: z.array(id),
 });
 
+const AssetName = Asset.pick({ id: true, property_id: true, name: true });
+
 export async function assetRoutes(app) {
 	app.get("/assets", {
 		schema: {
-			summary: "List or search assets",
+			summary: "List or search assets. Housekeepers and inspectors get only their names",
 			querystring: propertyPageQuery.extend({ q: optionalText(), serial: optionalText() }),
-			response: { 200: listOf(Asset) },
+			response: { 200: listOf(z.union([Asset, AssetName])) },
 		},
 		handler: (request) => request.read((tx) => listAssets(tx, request.query)),
 	});

@@ -5,7 +5,7 @@ import { newScheduleSchema, scheduleFields, TRIGGERS } from "../../../rules/main
 import { insertRow, selectPage, updateRow } from "../../platform/database/statements.js";
 import { idParams, listOf, propertyPageQuery, timestamp } from "../../platform/http/schemas.js";
 import { MAINTAINERS, requireAssetRole } from "../assets/queries.js";
-import { requireRole, requireRoleSomewhere } from "../properties/access.js";
+import { requireRoleInScope } from "../properties/access.js";
 
 const Schedule = z.object({
 	id,
@@ -37,7 +37,7 @@ async function createSchedule(tx, fields) {
 }
 
 async function listSchedules(tx, { property_id, asset_id, ...page }) {
-	await (property_id ? requireRole(tx, property_id, MAINTAINERS) : requireRoleSomewhere(tx, MAINTAINERS));
+	await requireRoleInScope(tx, property_id, MAINTAINERS);
 	const filters = [property_id && sql`s.property_id = ${property_id}`, asset_id && sql`s.asset_id = ${asset_id}`];
 	return selectPage(tx, { columns: COLUMNS, from: sql`pm_schedules s`, filters, order: ["sort_title", "id"] }, page);
 }
