@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { id, oneOf, PRESENT, requiredText } from "./fields.js";
+import { instant } from "./work-orders.js";
 
 export const TRIGGERS = ["calendar", "hours"];
 
@@ -24,7 +25,7 @@ export const scheduleFields = z.object({
 	title: requiredText(),
 	trigger: oneOf(TRIGGERS),
 	interval_days: intervalDays.nullish(),
-	next_due_at: z.iso.datetime({ offset: true }).nullish(),
+	next_due_at: instant.nullish(),
 	interval_hours: intervalHours.nullish(),
 	default_assignee: id.nullish(),
 	active: z.boolean().optional(),

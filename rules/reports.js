@@ -17,7 +17,7 @@ export const daysInRange = ({ from, to }) => (Date.parse(to) - Date.parse(from))
 /** The range of so many days that ends on a date. */
 export const daysUpTo = (to, days) => ({ from: addDays(to, 1 - days), to });
 
-export const date = z.iso.date(PRESENT);
+export const date = z.iso.date(PRESENT).regex(/^(19|2\d)/, "invalid");
 
 /** Both dates are included. */
 export const rangeSchema = z

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { Button, Card, ErrorNote, Row, Section, Stack, Text } from "@/components/ui";
 import { useNumbers } from "@/hooks/useNumbers";
 import { useRecordList } from "@/hooks/useRecords";
@@ -20,7 +21,7 @@ export function AssetMeter({ asset }) {
 	return (
 		<Section title={t("meter.title")}>
 			<Card>
-				<Row wrap gap="md" style={{ justifyContent: "space-between" }}>
+				<Row wrap gap="md" style={styles.meter}>
 					{asset.hour_meter_at ? (
 						<Text variant="figure">{t("meter.hours", { hours: numbers.format(asset.hour_meter) })}</Text>
 					) : (
@@ -44,3 +45,5 @@ export function AssetMeter({ asset }) {
 		</Section>
 	);
 }
+
+const styles = StyleSheet.create({ meter: { justifyContent: "space-between" } });

@@ -29,7 +29,7 @@ export function ReadingDialog({ asset, onClose }) {
 		},
 	});
 	const { field: replaced } = useController({ control, name: "meter_replaced" });
-	const hasMeter = asset.hour_meter_at !== null;
+	const hasMeter = Boolean(asset.hour_meter_at);
 
 	const actions = jump ? (
 		<>

@@ -3,6 +3,9 @@ import { StyleSheet } from "react-native";
 import { SCANNED_FIELDS } from "@rules/assets";
 import { FactList } from "@/components/assets/FactList";
 import { WithAsset } from "@/components/assets/WithAsset";
+import { AssetMeter } from "@/components/maintenance/AssetMeter";
+import { AssetSchedules } from "@/components/maintenance/AssetSchedules";
+import { AssetOrders } from "@/components/orders/AssetOrders";
 import { Button, Screen, Section, ZoomablePhoto } from "@/components/ui";
 import { useT } from "@/hooks/useT";
 import { orderedSpecs, specLabel } from "@/utils/assetForm";
@@ -28,6 +31,9 @@ function AssetDetail({ asset }) {
 					<FactList facts={specs} />
 				</Section>
 			)}
+			<AssetMeter asset={asset} />
+			<AssetSchedules asset={asset} />
+			<AssetOrders asset={asset} />
 		</Screen>
 	);
 }

@@ -42,7 +42,6 @@ export default {
 		"hoursHint": "A new schedule counts from the asset's current reading.",
 		"nextDue": "Next due date",
 		"assignee": "Default assignee",
-		"nobody": "Nobody",
 		"activeField": "Active: raise work orders when due",
 		"states": {
 			"active": "Active",

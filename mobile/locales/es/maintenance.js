@@ -42,7 +42,6 @@ export default {
 		"hoursHint": "Un plan nuevo cuenta desde la lectura actual del equipo.",
 		"nextDue": "Próximo vencimiento",
 		"assignee": "Responsable por defecto",
-		"nobody": "Nadie",
 		"activeField": "Activo: generar órdenes al vencer",
 		"states": {
 			"active": "Activo",

@@ -42,7 +42,6 @@ export default {
 		"hoursHint": "Un nouveau plan compte à partir du relevé actuel de l’équipement.",
 		"nextDue": "Prochaine échéance",
 		"assignee": "Intervenant par défaut",
-		"nobody": "Personne",
 		"activeField": "Actif : créer les ordres à l’échéance",
 		"states": {
 			"active": "Actif",
