@@ -63,7 +63,12 @@ function Figures({ report: { turnovers, inspections, open_orders, pm } }) {
 				value={format(open_orders.count)}
 				detail={t("reports.rightNow")}
 			/>
-			<FigureCard icon="repeat" tone="review" title={t("reports.pmOnTime")} {...share(pm.on_time, pm.due, "reports.ofDue")} />
+			<FigureCard
+				icon="repeat"
+				tone="review"
+				title={t("reports.pmOnTime")}
+				{...share(pm.on_time, pm.due, "reports.ofDue")}
+			/>
 		</Row>
 	);
 }

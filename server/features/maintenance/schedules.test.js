@@ -32,7 +32,14 @@ test("a schedule can change its trigger, and is listed with its asset", async ()
 	await machine.read(40);
 	await admin.patch(`/pm-schedules/${id}`, { trigger: "hours", interval_hours: 250.5 });
 	expect((await admin.get(`/pm-schedules?asset_id=${machine.asset.id}`)).items).toMatchObject([
-		{ id, asset_name: "Boiler", interval_days: null, next_due_at: null, interval_hours: 250.5, last_generated_hours: 40 },
+		{
+			id,
+			asset_name: "Boiler",
+			interval_days: null,
+			next_due_at: null,
+			interval_hours: 250.5,
+			last_generated_hours: 40,
+		},
 	]);
 });
 
@@ -78,8 +85,13 @@ test.each([
 test("the database holds the same limits with no route in between", async () => {
 	await machine.everyHours(500);
 	await machine.read(10);
-	const [housekeeper, technician] = [await server.hire(property, "housekeeper"), await server.hire(property, "technician")];
-	expect(await server.sqlAs(housekeeper, "select id from pm_schedules union select id from meter_readings")).toEqual([]);
+	const [housekeeper, technician] = [
+		await server.hire(property, "housekeeper"),
+		await server.hire(property, "technician"),
+	];
+	expect(await server.sqlAs(housekeeper, "select id from pm_schedules union select id from meter_readings")).toEqual(
+		[],
+	);
 	expect(await server.sqlAs(technician, "update pm_schedules set active = false returning id")).toEqual([]);
 	for (const statement of [
 		"update assets set hour_meter = 0",
