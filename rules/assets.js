@@ -55,9 +55,11 @@ export const EQUIPMENT_KINDS = [
 /** Why a photo could not be read: the `hint` of an `unreadable_label` error. */
 export const SCAN_HINTS = ["no_label", "closer", "glare", "blur", "dark"];
 
-const specs = z
-	.record(requiredText(), text())
-	.refine((rows) => Object.keys(rows).length <= LIMITS.specs, { error: "too_many", maximum: LIMITS.specs });
+const specs = z.record(requiredText(), text()).superRefine((rows, context) => {
+	if (Object.keys(rows).length > LIMITS.specs) {
+		context.addIssue({ code: "custom", message: "too_many", maximum: LIMITS.specs });
+	}
+});
 
 /** The fields that a user can edit. */
 export const assetFields = z.object({

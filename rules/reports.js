@@ -20,11 +20,8 @@ export const daysUpTo = (to, days) => ({ from: addDays(to, 1 - days), to });
 export const date = z.iso.date(PRESENT).regex(/^(19|2\d)/, "invalid");
 
 /** Both dates are included. */
-export const rangeSchema = z
-	.object({ from: date, to: date })
-	.refine((range) => !(daysInRange(range) < 1), { path: ["to"], error: "before_start" })
-	.refine((range) => !(daysInRange(range) > MAX_REPORT_DAYS), {
-		path: ["to"],
-		error: "range_too_many_days",
-		maximum: MAX_REPORT_DAYS,
-	});
+export const rangeSchema = z.object({ from: date, to: date }).superRefine((range, context) => {
+	const refuse = (message, maximum) => context.addIssue({ code: "custom", path: ["to"], message, maximum });
+	if (daysInRange(range) < 1) refuse("before_start");
+	if (daysInRange(range) > MAX_REPORT_DAYS) refuse("range_too_many_days", MAX_REPORT_DAYS);
+});

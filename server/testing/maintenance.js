@@ -1,11 +1,19 @@
 import pg from "pg";
 import sql from "sql-template-tag";
+import { vi } from "vitest";
 
 /** Stops the scheduler's clock at a moment, by replacing the one function through which it reads the time. */
 export const setClock = (server, moment) =>
 	server.db.owner.query(`
 		create or replace function scheduler_clock() returns timestamptz language sql stable
 		return ${pg.escapeLiteral(new Date(moment).toISOString())}::timestamptz`);
+
+/** Leaves the scheduler to the test: its hourly job would otherwise join in whenever the real clock strikes. */
+export async function stopHourlyJob({ db }) {
+	await db.owner.query("delete from pgboss.schedule where name = 'pm-scheduler'");
+	const pending = "select from pgboss.job where 'pm-scheduler' in (name, data ->> 'name') and state < 'completed'";
+	await vi.waitUntil(async () => !(await db.owner.first(pending)), { timeout: 60_000, interval: 100 });
+}
 
 /** A new asset of a hotel, with its Admin's ways to maintain it. */
 export async function addMachine(server, { admin, property }) {

@@ -21,6 +21,11 @@ test("a technician adds, reads and edits an asset", async () => {
 	expect(await technician.get(`/assets/${id}`)).toMatchObject({ ...fields, serial: null, location: "Plant room" });
 });
 
+test("too many specs are refused with the limit", async () => {
+	const specs = Object.fromEntries(Array.from({ length: 41 }, (_, index) => [`Spec ${index}`, "1"]));
+	await expect(addAsset({ name: "Boiler", specs })).rejects.toThrow("specs must have at most 40 entries");
+});
+
 test("search ignores case, accents and separators, and takes its text literally", async () => {
 	await addAsset({ name: "Chaudière", manufacturer: "Lochinvar", model: "KBN-285", serial: "H12 345" });
 	await addAsset({ name: "Pump", manufacturer: "Grundfos", location: "Pool" });

@@ -1,9 +1,10 @@
 import sql from "sql-template-tag";
-import { beforeEach, expect, test } from "vitest";
-import { addMachine, setClock } from "../../testing/maintenance.js";
+import { beforeAll, beforeEach, expect, test } from "vitest";
+import { addMachine, setClock, stopHourlyJob } from "../../testing/maintenance.js";
 import { useServer } from "../../testing/server.js";
 
 const server = useServer({ LOG_LEVEL: "silent" });
+beforeAll(() => stopHourlyJob(server));
 let hotel, machine;
 beforeEach(async () => {
 	hotel = await server.openHotel({ time_zone: "Europe/Paris" });

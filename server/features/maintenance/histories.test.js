@@ -1,11 +1,12 @@
 /** Random histories of runs, readings, voids, closes and meter changes, on a movable clock and the real database. */
 import fc from "fast-check";
 import { DateTime } from "luxon";
-import { expect, test } from "vitest";
-import { addMachine, setClock } from "../../testing/maintenance.js";
+import { beforeAll, expect, test } from "vitest";
+import { addMachine, setClock, stopHourlyJob } from "../../testing/maintenance.js";
 import { useServer } from "../../testing/server.js";
 
 const server = useServer();
+beforeAll(() => stopHourlyJob(server));
 const SETTINGS = { seed: 1, numRuns: 15 };
 
 const step = (kind, amount = fc.constant(0)) => fc.record({ kind: fc.constant(kind), amount });
