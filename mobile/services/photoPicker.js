@@ -6,3 +6,6 @@ export async function pickPhoto({ camera = false } = {}) {
 	const { assets } = await launch({ mediaTypes: ["images"], quality: 1 });
 	return assets?.[0] ?? null;
 }
+
+/** Asks for the camera, which the system's camera app needs too. */
+export const cameraAllowed = async () => (await ImagePicker.requestCameraPermissionsAsync()).granted;

@@ -16,3 +16,6 @@ export function pickPhoto({ camera = false } = {}) {
 		input.click();
 	});
 }
+
+/** A file input needs no permission. */
+export const cameraAllowed = async () => true;

@@ -1,14 +1,14 @@
-import { MANAGER_ROLES } from "@/constants/roles";
 import { orderService } from "@/services/orders";
 import { changesTo } from "@/utils/orders";
 import { attachPhotos } from "./orderPhotos";
 import { orders } from "./orders";
 
-export const updateOrder = async (id, changes) => orders.put(await orderService.update(id, changes));
-
-/** Whether a member may still read an order that they have just changed, and perhaps handed to someone else. */
-export const canFollow = (member, order) =>
-	MANAGER_ROLES.includes(member.role) || [order.assignee_id, order.created_by].includes(member.id);
+/** Saves changes. An order that the user has handed to someone else is dropped when the stream or a refresh says so. */
+export async function updateOrder(id, changes) {
+	const order = await orderService.update(id, changes);
+	// The stream may have been quicker than this reply.
+	return orders.useStore.getState().records[id] ? orders.put(order) : order;
+}
 
 /**
  * Creates an order at most once for `key`, and then starts to send its kept photos, which cannot fail it.

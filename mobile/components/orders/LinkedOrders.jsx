@@ -1,20 +1,13 @@
-import { router } from "expo-router";
-import { Button, Section } from "@/components/ui";
-import { useT } from "@/hooks/useT";
+import { Section } from "@/components/ui";
 import { ListEnd } from "./ListEnd";
+import { NewOrderButton } from "./NewOrderButton";
 import { OrderCard } from "./OrderCard";
 
-/** The orders of a room or an asset on its own screen. `link` is what a new order made from here starts with. */
+/** The orders of a room or an asset on its own screen. */
 export function LinkedOrders({ title, list, emptyText, link, children }) {
-	const t = useT();
 	return (
 		<Section title={title}>
-			<Button
-				variant="secondary"
-				icon="construct-outline"
-				title={t("orders.create")}
-				onPress={() => router.push({ pathname: "/orders/new", params: link })}
-			/>
+			<NewOrderButton variant="secondary" link={link} />
 			{list.items.map((order) => (
 				<OrderCard key={order.id} order={order} />
 			))}

@@ -2,8 +2,8 @@ import { router } from "expo-router";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { Badge, Card, Detail, Row, Stack, Text } from "@/components/ui";
+import { useOrderProperty } from "@/hooks/useOrderProperty";
 import { useT } from "@/hooks/useT";
-import { useProperty } from "@/stores/account";
 import { formatMoment, isPast } from "@/utils/dates";
 import { ORDER_STATUS_TONES, placeOf, PRIORITY_TONES } from "@/utils/orders";
 
@@ -29,9 +29,9 @@ export function OrderBadges({ order }) {
 
 export const OrderCard = memo(function OrderCard({ order }) {
 	const t = useT();
-	const { time_zone } = useProperty();
+	const { timeZone } = useOrderProperty(order);
 	const place = placeOf(t, order);
-	const when = formatMoment(t, order.closed_at ?? order.due_at, time_zone);
+	const when = formatMoment(t, order.closed_at ?? order.due_at, timeZone);
 	return (
 		<Card
 			stripe={order.closed_at ? ORDER_STATUS_TONES[order.status] : PRIORITY_TONES[order.priority]}

@@ -106,8 +106,6 @@ export default {
 		showMore: "Show more",
 	},
 	tasks: {
-		rooms: "My rooms",
-		orders: "My work orders",
 		empty: "Nothing to do right now",
 		emptyHint: "Work appears here as soon as it is assigned to you.",
 	},

@@ -106,8 +106,6 @@ export default {
 		showMore: "Mostrar más",
 	},
 	tasks: {
-		rooms: "Mis habitaciones",
-		orders: "Mis órdenes de trabajo",
 		empty: "Nada que hacer por ahora",
 		emptyHint: "El trabajo aparece aquí en cuanto se te asigna.",
 	},

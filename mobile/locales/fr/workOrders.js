@@ -106,8 +106,6 @@ export default {
 		showMore: "Afficher plus",
 	},
 	tasks: {
-		rooms: "Mes chambres",
-		orders: "Mes interventions",
 		empty: "Rien à faire pour le moment",
 		emptyHint: "Le travail s’affiche ici dès qu’il vous est attribué.",
 	},

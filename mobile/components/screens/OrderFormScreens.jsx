@@ -1,0 +1,90 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { orderFields } from "@rules/work-orders";
+import { OrderFields } from "@/components/orders/OrderFields";
+import { PhotoStrip } from "@/components/orders/PhotoStrip";
+import { WithOrder } from "@/components/orders/WithOrder";
+import { Button, ErrorNote, Screen } from "@/components/ui";
+import { useDraftPhotos } from "@/hooks/useDraftPhotos";
+import { useForm } from "@/hooks/useForm";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import { useT } from "@/hooks/useT";
+import { createOrder, updateOrder } from "@/stores/orderActions";
+import { toast } from "@/stores/overlays";
+import { goBack } from "@/utils/navigation";
+import { changesTo, toOrderForm } from "@/utils/orders";
+
+export function NewOrderScreen({ property }) {
+	const t = useT();
+	const { room_id, asset_id, asset_name } = useLocalSearchParams();
+	const draft = useDraftPhotos();
+
+	async function save(fields, attempt) {
+		const order = await createOrder({ ...fields, property_id: property.id }, draft.photos, attempt);
+		draft.handOver();
+		return order;
+	}
+
+	return (
+		<OrderForm
+			title={t("orders.new")}
+			order={{ property_id: property.id, room_id, asset_id, asset_name }}
+			back="/orders"
+			draft={draft}
+			save={save}
+			onSaved={({ id }) => router.replace(`/orders/${id}`)}
+		/>
+	);
+}
+
+export function EditOrderScreen() {
+	return <WithOrder>{(order) => <EditOrder order={order} />}</WithOrder>;
+}
+
+function EditOrder({ order }) {
+	const t = useT();
+	const [opened] = useState(order);
+	const back = `/orders/${order.id}`;
+
+	function save(fields) {
+		const changes = changesTo(opened, fields);
+		return Object.keys(changes).length > 0 && updateOrder(order.id, changes);
+	}
+
+	return <OrderForm title={t("orders.edit")} order={opened} back={back} save={save} onSaved={() => goBack(back)} />;
+}
+
+/** `draft` holds a new order's photos. Those of a saved one are added on its detail. */
+function OrderForm({ title, order, back, draft, save, onSaved }) {
+	const t = useT();
+	const { control, submit, busy, dirty, error } = useForm({
+		schema: orderFields,
+		defaults: toOrderForm(order),
+		async onSubmit(fields, attempt) {
+			const saved = await save(fields, attempt);
+			toast(t("orders.saved"));
+			leave(() => onSaved(saved));
+		},
+	});
+	const leave = useLeaveGuard(dirty || draft?.photos.length > 0);
+
+	const footer = (
+		<>
+			<ErrorNote error={error} title={t("common.saveFailed")} />
+			<Button title={t("common.save")} busy={busy} onPress={submit} />
+		</>
+	);
+	const photos = draft && (
+		<PhotoStrip
+			photos={draft.photos.map((photo) => ({ photo }))}
+			disabled={busy}
+			onAdd={draft.add}
+			onRemove={draft.remove}
+		/>
+	);
+	return (
+		<Screen title={title} back={back} footer={footer}>
+			<OrderFields control={control} order={order} photos={photos} />
+		</Screen>
+	);
+}
