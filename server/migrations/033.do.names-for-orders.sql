@@ -7,13 +7,14 @@ language sql stable security definer set search_path = public, pg_temp as $$
 	from assets where property_id = any ((select my_properties())::uuid[])
 $$;
 
--- What to call an order's room and asset. A deleted room keeps its number here.
-create function work_order_places(work_order uuid, out room_number text, out asset_name text)
-language plpgsql stable security definer set search_path = public, pg_temp as $$
+-- The name to show on an order.
+create function asset_name(asset uuid) returns text
+language plpgsql stable strict security definer set search_path = public, pg_temp as $$
 begin
-	select r.number, a.name into room_number, asset_name
-	from work_orders w left join rooms r on r.id = w.room_id left join assets a on a.id = w.asset_id
-	where w.id = work_order and exists (select from work_order_readers(w) where user_id = current_user_id());
+	return (
+		select a.name from assets a join property_staff s using (property_id)
+		where a.id = asset and s.user_id = current_user_id()
+	);
 end $$;
 
 -- What has been reported in a room already, so that those who work in it do not report it again.
@@ -24,4 +25,4 @@ begin
 	return query select w.id, w.title from work_orders w where room_id = room and closed_at is null order by created_at;
 end $$;
 
-grant execute on function asset_names, work_order_places, open_order_titles to hotel_ops_user;
+grant execute on function asset_names, asset_name, open_order_titles to hotel_ops_user;

@@ -77,7 +77,6 @@ describe.each(["technician", "housekeeper", "inspector"])("a %s", (role) => {
 			sql`select id from work_orders where id = ${secret.id}`,
 			sql`select id from comments where work_order_id = ${secret.id}`,
 			sql`select id from photos where work_order_id = ${secret.id}`,
-			sql`select * from work_order_places(${secret.id}) where room_number is not null`,
 		]) {
 			expect(await server.sqlAs(user, statement)).toEqual([]);
 		}
@@ -110,6 +109,7 @@ test("another organisation finds no order, and cannot add one", async () => {
 	expect((await stranger.get("/work-orders")).items).toEqual([]);
 	await expect(stranger.get(`/rooms/${room.id}/open-orders`)).rejects.toThrow("404");
 	await expect(edit(stranger, secret, { assignee_id: null })).resolves.toMatchObject({ status: 404 });
+	expect(await server.sqlAs(stranger, sql`select asset_name(${asset.id})`)).toEqual([{ asset_name: null }]);
 	await expect(report(stranger)).rejects.toThrow("404");
 });
 

@@ -7,10 +7,8 @@ const COLUMNS = sql`
 	id, property_id, room_id, area, asset_id, pm_schedule_id, title, description, priority, priority_auto_raised, status,
 	assignee_id, due_at, created_by, resolution, created_at, completed_at, closed_at,
 	member_name(assignee_id) as assignee_name, member_name(created_by) as created_by_name,
-	to_jsonb(work_order_places(id)) as places,
+	(select number from rooms r where r.id = room_id) as room_number, asset_name(asset_id) as asset_name,
 	array(select p.id from photos p where p.work_order_id = work_orders.id order by p.created_at) as photo_ids`;
-
-const flattened = ({ places, ...order }) => ({ ...order, ...places });
 
 /** Each `state` of a list has its own order, which an index serves. */
 const LISTS = {
@@ -19,8 +17,7 @@ const LISTS = {
 	any: { order: ["created_at", "id"], descending: true },
 };
 
-export const loadOrder = async (tx, id) =>
-	flattened(await tx.one(sql`select ${COLUMNS} from work_orders where id = ${id}`));
+export const loadOrder = (tx, id) => tx.one(sql`select ${COLUMNS} from work_orders where id = ${id}`);
 
 export async function createOrder(tx, fields) {
 	await requireRole(tx, fields.property_id);
@@ -62,8 +59,7 @@ export async function listOrders(tx, query) {
 		asset_id && sql`asset_id = ${asset_id}`,
 		assignee_id && sql`assignee_id = ${assignee_id}`,
 	];
-	const list = await selectPage(tx, { columns: COLUMNS, from: sql`work_orders`, filters, ...sorting }, page);
-	return { ...list, items: list.items.map(flattened) };
+	return selectPage(tx, { columns: COLUMNS, from: sql`work_orders`, filters, ...sorting }, page);
 }
 
 export const openTitles = (tx, roomId) => tx.rows(sql`select id, title from open_order_titles(${roomId})`);
