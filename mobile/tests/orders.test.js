@@ -1,5 +1,5 @@
 import { expect, test } from "@jest/globals";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { ORDER_STATUSES, PRIORITIES } from "@rules/work-orders";
 import { i18n, translators } from "@/locales";
 import { formatMoment, fromWallClock, toWallClock } from "@/utils/dates";
