@@ -56,11 +56,11 @@ export const inviteSchema = accessSchema.extend({
 
 export const profileSchema = z.object({ name: requiredText(), language }).partial();
 
-/** Offsets such as "+02:00" are refused: they ignore daylight saving, and PostgreSQL reads their sign in reverse. */
+/** Offsets ("+02:00") and abbreviations ("IST") are refused: PostgreSQL ignores their daylight saving or misreads them. */
 function isTimeZone(timeZone) {
 	try {
 		new Intl.DateTimeFormat("en", { timeZone });
-		return /^[a-z]/i.test(timeZone);
+		return /\/|^(UTC|GMT)$/i.test(timeZone);
 	} catch {
 		return false;
 	}

@@ -28,7 +28,7 @@ test("only an Admin of the organisation creates or changes a property", async ()
 	expect(await attempts(admin)).toEqual([201, 200]);
 });
 
-test.each(["Mars/Olympus", "+02:00", ""])("the time zone %j is refused", async (time_zone) => {
+test.each(["Mars/Olympus", "+02:00", "IST", ""])("the time zone %j is refused", async (time_zone) => {
 	const admin = await server.signUp();
 	const { body } = await admin.call("POST", "/properties", { name: "Inn", time_zone });
 	expect(body.fields[0].field).toBe("time_zone");
