@@ -68,6 +68,15 @@ test("the first link shuts out whoever registered the address, and later links s
 	expect(await loginStatus(owner.email, "a new password")).toBe(200);
 });
 
+test("no password sign-in that races the first link outlives it", async () => {
+	const { email, userId } = await server.signUp();
+	const token = await tokenFor(email);
+	const logins = Array.from({ length: 8 }, () => loginStatus(email, PASSWORD));
+	await Promise.race(logins);
+	await Promise.all([accept(token), ...logins]);
+	expect(await server.db.owner.rows(sql`select from sign_ins where user_id = ${userId}`)).toHaveLength(1);
+});
+
 test("a link replaces a forgotten password, but only soon after it is used", async () => {
 	const first = await signInByLink(newEmail(), { name: "Ana" });
 	await first.put("/me/password", { password: "soon forgotten" });

@@ -3,6 +3,7 @@ import sql from "sql-template-tag";
 import { AppError, invalidInput } from "../../platform/errors.js";
 import { newToken } from "../../platform/tokens.js";
 import { clearAttempts, countAttempt, PASSWORD_GUESSES } from "./attempts.js";
+import { startSignIn } from "./sign-ins.js";
 
 /** argon2id. Keyboards differ in how they compose an accented letter, so the text is normalised first. */
 export const hashPassword = (password) => hash(password.normalize("NFKC"));
@@ -10,15 +11,27 @@ export const hashPassword = (password) => hash(password.normalize("NFKC"));
 // Checked in place of a missing hash, so that an unknown address takes as long as a known one.
 const NOBODYS_HASH = await hashPassword(newToken());
 
-/** The id of the user with this address and password. */
-export async function checkPassword(owner, { email, password }) {
+/** The user with this address and password. */
+async function checkPassword(owner, { email, password }) {
 	await countAttempt(owner, PASSWORD_GUESSES, email);
 	const user = await owner.first(sql`select id, password_hash from users where email = ${email}`);
 	if (!(await verify(user?.password_hash ?? NOBODYS_HASH, password.normalize("NFKC")))) {
 		throw new AppError("wrong_password");
 	}
 	await clearAttempts(owner, email);
-	return user.id;
+	return user;
+}
+
+export async function signInByPassword(db, credentials) {
+	const { id, password_hash } = await checkPassword(db.owner, credentials);
+	return db.asOwner(async (tx) => {
+		// Checking is slow. A password replaced meanwhile must not start a sign-in just after the others were ended.
+		const unchanged = await tx.first(
+			sql`select from users where id = ${id} and password_hash = ${password_hash} for share`,
+		);
+		if (!unchanged) throw new AppError("wrong_password");
+		return startSignIn(tx, id);
+	});
 }
 
 /** Sets a password and ends the user's other sign-ins. It takes the current one, or a sign-in just made by magic link. */

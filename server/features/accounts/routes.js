@@ -15,7 +15,7 @@ import { PUBLIC } from "../../platform/http/index.js";
 import { timestamp } from "../../platform/http/schemas.js";
 import { clearAttempts } from "./attempts.js";
 import { magicLinkRoutes } from "./magic-links.js";
-import { changePassword, checkPassword, hashPassword } from "./passwords.js";
+import { changePassword, hashPassword, signInByPassword } from "./passwords.js";
 import { deleteAccount, foundOrganisation, loadProfile, updateProfile } from "./queries.js";
 import { BY_ADDRESS, endSignIn, startSignIn, Token } from "./sign-ins.js";
 
@@ -72,7 +72,7 @@ export async function accountRoutes(app) {
 	app.post("/auth/login", {
 		config: BY_ADDRESS,
 		schema: { ...PUBLIC, summary: "Sign in with a password", body: signInSchema, response: { 200: Token } },
-		handler: async ({ body }) => startSignIn(db.owner, await checkPassword(db.owner, body)),
+		handler: ({ body }) => signInByPassword(db, body),
 	});
 
 	app.post("/auth/logout", {
