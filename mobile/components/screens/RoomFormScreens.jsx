@@ -1,13 +1,14 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { roomFields, typedRangeFields } from "@rules/rooms";
+import { Submit } from "@/components/accounts/AuthFields";
 import { WithRoom } from "@/components/rooms/WithRoom";
 import { Button, ErrorNote, Field, Screen, Tray } from "@/components/ui";
+import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useForm } from "@/hooks/useForm";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useT } from "@/hooks/useT";
-import { errorText } from "@/locales";
-import { confirm, toast } from "@/stores/overlays";
+import { toast } from "@/stores/overlays";
 import { addRange, addRoom, deleteRoom, updateRoom } from "@/stores/rooms";
 import { goBack } from "@/utils/navigation";
 
@@ -39,7 +40,12 @@ export function NewRoomsScreen({ property }) {
 	const leave = useLeaveGuard(form.dirty);
 
 	return (
-		<Screen title={t("rooms.add")} subtitle={property.name} back="/rooms" footer={<SaveFooter form={form} />}>
+		<Screen
+			title={t("rooms.add")}
+			subtitle={property.name}
+			back="/rooms"
+			footer={<Submit form={form} title={t("common.save")} />}
+		>
 			<Tray
 				label={t("rooms.add")}
 				options={Object.keys(SCHEMAS).map((value) => ({ value, label: t(`rooms.kinds.${value}`) }))}
@@ -73,22 +79,29 @@ function EditRoom({ room }) {
 	});
 	const leave = useLeaveGuard(form.dirty);
 
-	async function remove() {
-		const question = { title: t("rooms.deleteTitle", room), message: t("rooms.deleteHint"), action: t("rooms.delete") };
-		if (!(await confirm({ ...question, danger: true }))) return;
-		try {
-			await deleteRoom(room);
-			toast(t("rooms.deleted", room));
-			leave(() => router.dismissTo("/rooms"));
-		} catch (error) {
-			toast(errorText(t, error), "danger");
-		}
-	}
+	const question = { title: t("rooms.deleteTitle", room), message: t("rooms.deleteHint"), action: t("rooms.delete") };
+	const removal = useConfirmedAction(question, async () => {
+		await deleteRoom(room);
+		toast(t("rooms.deleted", room));
+		leave(() => router.dismissTo("/rooms"));
+	});
 
 	return (
-		<Screen title={t("rooms.edit")} subtitle={t("rooms.one", room)} back="/rooms" footer={<SaveFooter form={form} />}>
+		<Screen
+			title={t("rooms.edit")}
+			subtitle={t("rooms.one", room)}
+			back="/rooms"
+			footer={<Submit form={form} title={t("common.save")} />}
+		>
 			<RoomFields control={form.control} />
-			<Button variant="danger" icon="trash-outline" title={t("rooms.delete")} onPress={remove} />
+			<Button
+				variant="danger"
+				icon="trash-outline"
+				title={t("rooms.delete")}
+				busy={removal.busy}
+				onPress={removal.run}
+			/>
+			<ErrorNote error={removal.error} />
 		</Screen>
 	);
 }
@@ -105,16 +118,6 @@ function RoomFields({ control, isRange }) {
 			)}
 			<Field {...code} name="floor" label={t("rooms.floor")} />
 			<Field control={control} name="type" label={t("rooms.type")} hint={t("rooms.typeHint")} />
-		</>
-	);
-}
-
-function SaveFooter({ form }) {
-	const t = useT();
-	return (
-		<>
-			<ErrorNote error={form.error} />
-			<Button title={t("common.save")} busy={form.busy} onPress={form.submit} />
 		</>
 	);
 }
