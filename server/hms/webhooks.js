@@ -1,6 +1,7 @@
 /** No provider signs its webhooks, so each address holds a secret, and a delivery is only a reason to read again. */
 import { timingSafeEqual } from "node:crypto";
 import sql from "sql-template-tag";
+import { requiredText } from "../../rules/fields.js";
 import { hashToken } from "../platform/tokens.js";
 import { ADAPTERS } from "./adapters/index.js";
 import { isPublicHttps } from "./address-guard.js";
@@ -66,7 +67,7 @@ export function createWebhooks({ db, config, secrets, log }) {
 			);
 			for (const { id, provider } of integrations) {
 				const { roomId, at } = ADAPTERS[provider].readDelivery?.(body) ?? {};
-				if (roomId && at > 0) {
+				if (at > 0 && requiredText().safeParse(roomId).success) {
 					await db.owner.query(sql`
 						update hms_rooms set reported_at = greatest(reported_at, to_timestamp(${Math.min(at, Date.now()) / 1000}))
 						where integration_id = ${id} and external_id = ${roomId}`);
