@@ -6,8 +6,10 @@ const LONGEST_CREDENTIAL = 2000;
 /** Credentials travel in HTTP headers, which take nothing but printable ASCII. */
 const token = requiredText(LONGEST_CREDENTIAL).regex(/^[ -~]*$/, "invalid");
 const password = requiredText(LONGEST_CREDENTIAL);
-const digits = requiredText().regex(/^\d{1,9}$/, "not_a_whole_number");
-const code = requiredText().toUpperCase().regex(/^[\w-]+$/, "invalid");
+const digits = requiredText().regex(/^\d{1,9}$/, "digits_only");
+const code = requiredText()
+	.toUpperCase()
+	.regex(/^[\w-]+$/, "invalid");
 const uuid = requiredText().toLowerCase().pipe(id);
 const address = requiredText(LONGEST_CREDENTIAL).pipe(z.url({ protocol: /^https$/, error: "not_https" }));
 
@@ -22,7 +24,6 @@ const choice = (...options) => ({
 const flag = (initial) => ({ kind: "flag", initial, schema: z.boolean().default(initial) });
 const optional = ({ kind, schema }) => ({
 	kind,
-	optional: true,
 	schema: text(LONGEST_CREDENTIAL)
 		.nullish()
 		.transform((value) => value || undefined)

@@ -17,5 +17,5 @@ export const errors = {
 
 export const fieldErrors = {
 	not_https: "must be an address that starts with https://",
-	not_a_whole_number: "must be a whole number",
+	digits_only: "must be up to 9 digits",
 };

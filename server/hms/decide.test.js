@@ -33,7 +33,15 @@ const rooms = fc
 /** Checks `claim(decision, room, remote)` for every case that `applies`. */
 function whenever(applies, claim) {
 	const cases = fc.tuple(rooms, remotes, time).filter(([room, remote]) => applies(room, remote));
-	const holds = fc.property(cases, ([room, remote, at]) => void claim(decide(room, remote, () => at), room, remote));
+	const holds = fc.property(
+		cases,
+		([room, remote, at]) =>
+			void claim(
+				decide(room, remote, () => at),
+				room,
+				remote,
+			),
+	);
 	fc.assert(holds, { seed: 7, numRuns: 1000 });
 }
 const always = () => true;

@@ -23,7 +23,12 @@ export function createEngine({ db, config, secrets, log }) {
 		if (accounts.get(id)?.stamp !== stamp) {
 			const credentials = secrets.open(integration.credentials, property_id);
 			if (!credentials) throw new HmsError("hms_credentials_lost");
-			const account = openAccount(transport, { provider, credentials, timeZone, secrets: [webhooks.secretFor(integration)] });
+			const account = openAccount(transport, {
+				provider,
+				credentials,
+				timeZone,
+				secrets: [webhooks.secretFor(integration)],
+			});
 			accounts.set(id, { stamp, account });
 		}
 		return accounts.get(id).account;
@@ -41,7 +46,10 @@ export function createEngine({ db, config, secrets, log }) {
 	async function stoppedBy(error, integration, { hasRead }) {
 		if (error instanceof LeaseLost) throw error;
 		const isOurs = !(error instanceof HmsError);
-		log[isOurs ? "error" : "warn"]({ integration: integration.id, stack: isOurs ? error.stack : undefined }, error.message);
+		log[isOurs ? "error" : "warn"](
+			{ integration: integration.id, stack: isOurs ? error.stack : undefined },
+			error.message,
+		);
 
 		const failure = isOurs ? new AppError("server_error") : error;
 		// A refusal that comes after a good read is about the right to write, and must not stop the reading.

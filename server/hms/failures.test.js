@@ -28,7 +28,9 @@ describe.concurrent.each(PROVIDER_IDS)("%s", (provider) => {
 	});
 
 	test("an empty or garbled reply is no check-out, and loses no mapping", async () => {
-		const { hotel, poll, statusOf, integration } = await connect(provider, { prepare: (hotel) => hotel.checkIn("101") });
+		const { hotel, poll, statusOf, integration } = await connect(provider, {
+			prepare: (hotel) => hotel.checkIn("101"),
+		});
 		hotel.rooms.length = 0;
 		await poll();
 		expect(await integration()).toMatchObject({ last_error: "hms_no_rooms", room_count: 3, mapped_count: 3 });
@@ -108,7 +110,9 @@ describe.concurrent.each(PROVIDER_IDS)("%s", (provider) => {
 		const { hotel, move, letPass, waiting } = await connect(provider, { prepare: startDirty });
 		hotel.refusesWrites = true;
 		await move("101", "inspection");
-		expect(await waiting()).toMatchObject([{ error: "hms_refused", error_detail: expect.stringContaining("Not allowed") }]);
+		expect(await waiting()).toMatchObject([
+			{ error: "hms_refused", error_detail: expect.stringContaining("Not allowed") },
+		]);
 
 		hotel.refusesWrites = false;
 		await letPass("1 minute");
@@ -130,7 +134,8 @@ test.each([
 });
 
 /** The engine of another server process on the same database. */
-const secondEngine = (secrets) => createEngine({ db: server.db, config: server.app.config, secrets, log: server.app.log });
+const secondEngine = (secrets) =>
+	createEngine({ db: server.db, config: server.app.config, secrets, log: server.app.log });
 
 test("a second process does not sync an integration that one is syncing", async () => {
 	const { id, hotel, holdRead, moveOnly, integration } = await connect("apaleo", { prepare: startDirty });

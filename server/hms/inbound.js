@@ -15,7 +15,12 @@ async function saveRoomList(tx, { id, property_id }, remotes) {
 	const known = new Map(rows.map((row) => [row.external_id, row]));
 	const changed = [...remotes.values()]
 		.filter((remote) => known.get(remote.id)?.name !== remote.name || known.get(remote.id).flag !== flagOf(remote))
-		.map((remote) => ({ external_id: remote.id, name: remote.name, flag: flagOf(remote), condition: remote.condition }));
+		.map((remote) => ({
+			external_id: remote.id,
+			name: remote.name,
+			flag: flagOf(remote),
+			condition: remote.condition,
+		}));
 	const gone = rows.filter((row) => !remotes.has(row.external_id)).map((row) => row.external_id);
 
 	if (changed.length > 0) {

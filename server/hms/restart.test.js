@@ -24,7 +24,9 @@ async function runWithHotels(providers) {
 	const command = runCommand(env);
 	const url = await command.ready;
 	const hotels = await Promise.all(
-		providers.map(async (provider) => connectHotel({ ...(await openHotel(url)), mock }, provider, { prepare: startDirty })),
+		providers.map(async (provider) =>
+			connectHotel({ ...(await openHotel(url)), mock }, provider, { prepare: startDirty }),
+		),
 	);
 	return { env, command, url, hotels };
 }

@@ -131,17 +131,20 @@ describe.concurrent.each(PROVIDER_IDS)("%s", (provider) => {
 	});
 });
 
-test.each(["opera", "cloudbeds", "rms"])("%s with no inspected status keeps a room dirty until it passes", async (provider) => {
-	const settings = { uses_inspected: false };
-	const { hotel, move, poll, statusOf } = await connect(provider, { prepare: startDirty, settings });
-	await move("101", "inspection");
-	await poll();
-	expect([await statusOf("101"), hotel.writes]).toEqual(["inspection", []]);
+test.each(["opera", "cloudbeds", "rms"])(
+	"%s with no inspected status keeps a room dirty until it passes",
+	async (provider) => {
+		const settings = { uses_inspected: false };
+		const { hotel, move, poll, statusOf } = await connect(provider, { prepare: startDirty, settings });
+		await move("101", "inspection");
+		await poll();
+		expect([await statusOf("101"), hotel.writes]).toEqual(["inspection", []]);
 
-	await move("101", "ready");
-	await poll();
-	expect([await statusOf("101"), hotel.writes]).toEqual(["ready", [["101", "ready"]]]);
-});
+		await move("101", "ready");
+		await poll();
+		expect([await statusOf("101"), hotel.writes]).toEqual(["ready", [["101", "ready"]]]);
+	},
+);
 
 test.each(["mews", "rms"])("%s's own time for a change decides a conflict", async (provider) => {
 	const { hotel, move, poll, letPass, statusOf, conflicts } = await connect(provider, { prepare: startDirty });

@@ -16,11 +16,16 @@ const PUBLIC = ["93.184.216.34", "2606:2800:220:1::1"];
 const lookupOf =
 	(...addresses) =>
 	(_name, _options, done) =>
-		done(null, addresses.map((address) => ({ address, family: address.includes(":") ? 6 : 4 })));
+		done(
+			null,
+			addresses.map((address) => ({ address, family: address.includes(":") ? 6 : 4 })),
+		);
 
 const guarded = (...addresses) =>
 	new Promise((resolve) =>
-		publicOnly(lookupOf(...addresses))("gateway.test", { all: true }, (error, answers) => resolve(error?.code ?? answers)),
+		publicOnly(lookupOf(...addresses))("gateway.test", { all: true }, (error, answers) =>
+			resolve(error?.code ?? answers),
+		),
 	);
 
 test.each(PRIVATE)("%s is refused, typed or as any answer of a name lookup", async (address) => {

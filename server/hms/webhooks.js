@@ -54,7 +54,9 @@ export function createWebhooks({ db, config, secrets, log }) {
 				log.warn({ integration: integration.id }, `Could not subscribe to webhooks: ${error.message}`);
 				outcome = sql`subscription_failed_at = now()`;
 			}
-			await underLease(db, integration, (tx) => tx.query(sql`update integrations set ${outcome} where id = ${integration.id}`));
+			await underLease(db, integration, (tx) =>
+				tx.query(sql`update integrations set ${outcome} where id = ${integration.id}`),
+			);
 		},
 
 		/** Asks for a read, and keeps the time that the delivery gives for a change, which may settle a conflict. */

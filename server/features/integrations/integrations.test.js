@@ -2,7 +2,7 @@ import sql from "sql-template-tag";
 import { expect, test } from "vitest";
 import { PROVIDER_IDS } from "../../../rules/integrations.js";
 import { startDirty, useMockedServer } from "../../testing/hms/use-mock.js";
-import { tracesOf } from "../../testing/traces.js";
+import { NO_TRACES, tracesOf } from "../../testing/traces.js";
 import { suggestRooms } from "./suggestions.js";
 
 const { server, mock, connect } = await useMockedServer();
@@ -10,7 +10,11 @@ const { server, mock, connect } = await useMockedServer();
 async function unconnected(provider) {
 	const { admin, property } = await server.openHotel();
 	const hotel = mock.addHotel(provider, { numbers: ["101", "102"] });
-	const bodyWith = (changes) => ({ property_id: property.id, provider, credentials: { ...hotel.credentials, ...changes } });
+	const bodyWith = (changes) => ({
+		property_id: property.id,
+		provider,
+		credentials: { ...hotel.credentials, ...changes },
+	});
 	return { admin, property, hotel, bodyWith };
 }
 
@@ -28,13 +32,19 @@ test.each(PROVIDER_IDS)("%s's credentials and tokens are in no reply, table or f
 	]);
 	expect(replies[1].last_error_detail).toContain("•••");
 	expect(JSON.stringify(replies)).not.toContain(hotel.key);
-	expect(await tracesOf(server, hotel.key)).toEqual([]);
-	await expect(server.sqlAs(admin, "select credentials from integrations")).rejects.toMatchObject({ code: "not_allowed" });
+	expect(await tracesOf(server, hotel.key)).toEqual(NO_TRACES);
+	await expect(server.sqlAs(admin, "select credentials from integrations")).rejects.toMatchObject({
+		code: "not_allowed",
+	});
 });
 
 test("a test of the connection saves nothing, and takes credentials as people paste them", async () => {
 	const { admin, hotel, bodyWith } = await unconnected("opera");
-	const pasted = { hotel_id: " harbour ", app_key: `${hotel.key.toUpperCase()}\n`, gateway_url: "https://gateway.opera.test/" };
+	const pasted = {
+		hotel_id: " harbour ",
+		app_key: `${hotel.key.toUpperCase()}\n`,
+		gateway_url: "https://gateway.opera.test/",
+	};
 	expect(await admin.post("/integrations/test", bodyWith({ ...pasted, username: "" }))).toEqual({ room_count: 2 });
 	expect((await admin.get("/integrations")).items).toEqual([]);
 });
@@ -42,7 +52,11 @@ test("a test of the connection saves nothing, and takes credentials as people pa
 test.each([
 	[{ client_secret: "wrong" }, 422, { code: "hms_credentials_refused" }],
 	[{ gateway_url: "https://10.0.0.5" }, 422, { code: "hms_address_not_public" }],
-	[{ gateway_url: "http://gateway.opera.test" }, 400, { fields: [{ field: "credentials.gateway_url", code: "not_https" }] }],
+	[
+		{ gateway_url: "http://gateway.opera.test" },
+		400,
+		{ fields: [{ field: "credentials.gateway_url", code: "not_https" }] },
+	],
 	[{ scope: " " }, 400, { fields: [{ field: "credentials.scope", code: "required" }] }],
 ])("credentials with %o are refused, and not saved", async (changes, status, body) => {
 	const { admin, bodyWith } = await unconnected("opera");
@@ -63,7 +77,10 @@ test("only the property's Admins reach an integration, or make the server call a
 	];
 	const manager = await server.hire(property, "manager");
 	const before = hotel.calls.length;
-	for (const [user, status] of [[manager, 403], [await server.signUp(), 404]]) {
+	for (const [user, status] of [
+		[manager, 403],
+		[await server.signUp(), 404],
+	]) {
 		for (const call of calls) expect([call, (await user.call(...call)).status]).toEqual([call, status]);
 	}
 	expect(hotel.calls).toHaveLength(before);
@@ -124,7 +141,9 @@ test("new credentials must be for the same hotel", async () => {
 });
 
 test("disconnecting forgets the credentials and mapping, and makes way for another system", async () => {
-	const { id, admin, property, hotel, path, rooms, move, integration } = await connect("apaleo", { prepare: startDirty });
+	const { id, admin, property, hotel, path, rooms, move, integration } = await connect("apaleo", {
+		prepare: startDirty,
+	});
 	const again = { property_id: property.id, provider: "apaleo", credentials: hotel.credentials };
 	expect((await admin.call("POST", "/integrations", again)).body.code).toBe("already_connected");
 	expect(hotel.webhooks).toEqual([]);
@@ -133,7 +152,9 @@ test("disconnecting forgets the credentials and mapping, and makes way for anoth
 	await move("101", "inspection");
 	expect([(await integration()).status, hotel.writes]).toEqual(["disconnected", []]);
 	expect((await rooms()).map((room) => room.external_id)).toEqual([null, null, null]);
-	expect(await server.db.owner.one(sql`select credentials from integrations where id = ${id}`)).toEqual({ credentials: null });
+	expect(await server.db.owner.one(sql`select credentials from integrations where id = ${id}`)).toEqual({
+		credentials: null,
+	});
 	expect((await admin.call("POST", `${path}/sync`)).status).toBe(409);
 	expect((await admin.post("/integrations", again)).status).toBe("connected");
 });
@@ -141,5 +162,10 @@ test("disconnecting forgets the credentials and mapping, and makes way for anoth
 test("rooms are suggested by number, however it is written, unless it could mean two", () => {
 	const theirs = ["Room 101", "12a", "7", "007", "8", "A-9", "9"].map((name) => ({ external_id: name, name }));
 	const ours = ["101", "12A", "007", "08", "008", "A9"].map((number) => ({ id: number, number, external_id: null }));
-	expect(Object.fromEntries(suggestRooms(theirs, ours))).toEqual({ "Room 101": "101", "12a": "12A", "007": "007", "A-9": "A9" });
+	expect(Object.fromEntries(suggestRooms(theirs, ours))).toEqual({
+		"Room 101": "101",
+		"12a": "12A",
+		"007": "007",
+		"A-9": "A9",
+	});
 });

@@ -16,7 +16,12 @@ const ExternalRoom = z.object({
 	suggested_room_id: id.nullable(),
 });
 
-const Change = z.object({ room_id: id, room_number: z.string(), from: z.enum(ROOM_STATUSES), to: z.enum(ROOM_STATUSES) });
+const Change = z.object({
+	room_id: id,
+	room_number: z.string(),
+	from: z.enum(ROOM_STATUSES),
+	to: z.enum(ROOM_STATUSES),
+});
 
 async function loadMapping(tx, integrationId) {
 	const { ours, theirs } = await loadRoomLists(tx, integrationId);

@@ -42,7 +42,11 @@ export async function listWrites(tx, id, page) {
 		room_id, ${ROOM_NUMBER}, (select status from rooms where rooms.id = room_id), held, attempts, next_attempt_at,
 		error, error_detail`;
 	const filters = [sql`integration_id = ${id}`];
-	return selectPage(tx, { columns, from: sql`hms_writes`, filters, order: ["attempts", "room_id"], descending: true }, page);
+	return selectPage(
+		tx,
+		{ columns, from: sql`hms_writes`, filters, order: ["attempts", "room_id"], descending: true },
+		page,
+	);
 }
 
 export async function listConflicts(tx, id, page) {
@@ -56,7 +60,9 @@ export async function listConflicts(tx, id, page) {
 export async function loadRoomLists(tx, id) {
 	const { property_id } = await loadIntegration(tx, id);
 	return {
-		ours: await tx.rows(sql`select id, number, status, external_id from room_records where property_id = ${property_id}`),
+		ours: await tx.rows(
+			sql`select id, number, status, external_id from room_records where property_id = ${property_id}`,
+		),
 		theirs: await tx.rows(sql`
 			select external_id, name, flag from hms_rooms
 			where integration_id = ${id} order by natural_order(name) collate "C", external_id`),

@@ -129,7 +129,10 @@ export const cloudbeds = {
 			},
 			async add(endpointUrl) {
 				for (const action of EVENTS) {
-					await call("postWebhook", { method: "POST", form: { propertyID, object: "housekeeping", action, endpointUrl } });
+					await call("postWebhook", {
+						method: "POST",
+						form: { propertyID, object: "housekeeping", action, endpointUrl },
+					});
 				}
 			},
 			remove: (subscriptionID) =>

@@ -57,7 +57,12 @@ export const mews = {
 			if (resources.some(({ EnterpriseId }) => EnterpriseId !== resources[0].EnterpriseId)) {
 				throw client.failure("hms_refused", "the token covers several properties, so it needs an enterprise ID");
 			}
-			const stays = await readAll("reservations/getAll/2023-06-06", { States: ["Started"] }, "Reservations", Reservation);
+			const stays = await readAll(
+				"reservations/getAll/2023-06-06",
+				{ States: ["Started"] },
+				"Reservations",
+				Reservation,
+			);
 			const occupied = new Set(stays.map((stay) => stay.AssignedResourceId));
 
 			return resources

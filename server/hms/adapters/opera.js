@@ -18,7 +18,10 @@ const WITHOUT_INSPECTED = {
 const Warnings = z.array(z.object({ shortText: z.string().optional(), value: z.string().optional() })).default([]);
 const States = z.object({ housekeepingRoomStatus: z.string(), frontOfficeStatus: z.enum(["Vacant", "Occupied"]) });
 const Room = z.object({ roomId: z.string(), housekeeping: z.object({ housekeepingRoomStatus: States }) });
-const Listed = z.looseObject({ roomId: z.string(), roomType: z.object({ pseudoRoom: z.boolean().optional() }).optional() });
+const Listed = z.looseObject({
+	roomId: z.string(),
+	roomType: z.object({ pseudoRoom: z.boolean().optional() }).optional(),
+});
 const Overview = z
 	.object({
 		housekeepingRoomInfo: z

@@ -51,7 +51,8 @@ function customStatuses({ turning_status_id, inspection_status_id, ready_status_
 	return {
 		writes,
 		conditionOf,
-		statusOf: (area) => Object.keys(writes).find((status) => writes[status] === conditionOf(area)) ?? READS[area.cleanStatus],
+		statusOf: (area) =>
+			Object.keys(writes).find((status) => writes[status] === conditionOf(area)) ?? READS[area.cleanStatus],
 		queryFor: (status) => ({ customCleanStatusId: writes[status] }),
 	};
 }
@@ -85,7 +86,9 @@ export const rms = {
 		)(credentials);
 		const signedIn = keepSignedIn(() => signIn(client, credentials));
 		const call = (path, request) =>
-			signedIn(({ base, token }) => client.call({ ...request, url: new URL(path, base), headers: { authtoken: token } }));
+			signedIn(({ base, token }) =>
+				client.call({ ...request, url: new URL(path, base), headers: { authtoken: token } }),
+			);
 
 		async function readRooms() {
 			const areas = await readAllPages(
@@ -139,7 +142,14 @@ export const rms = {
 			async add(endpoint) {
 				for (const [entityType, subActions] of Object.entries(EVENTS)) {
 					for (const subAction of subActions) {
-						const json = { endpoint, entityType, action: "statusModification", subAction, propertyId, modelType: "lite" };
+						const json = {
+							endpoint,
+							entityType,
+							action: "statusModification",
+							subAction,
+							propertyId,
+							modelType: "lite",
+						};
 						await call("/webhooks", { method: "POST", json });
 					}
 				}

@@ -43,5 +43,7 @@ export function withOAuth(client, { client_id, client_secret }, { url, headers, 
 		return { token: client.hide(access_token), seconds: expires_in };
 	});
 	return (request) =>
-		signedIn(({ token }) => client.call({ ...request, headers: { ...request.headers, authorization: `Bearer ${token}` } }));
+		signedIn(({ token }) =>
+			client.call({ ...request, headers: { ...request.headers, authorization: `Bearer ${token}` } }),
+		);
 }

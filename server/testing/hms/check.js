@@ -49,7 +49,8 @@ async function checkProvider(provider, folder) {
 	const mock = await startMock({ onExchange: (exchange) => exchanges.push(exchange) });
 	const transport = createTransport({ mockUrl: mock.url });
 	try {
-		for (const settings of [undefined, ...(VARIANTS[provider] ?? [])]) await exercise(mock, transport, provider, settings);
+		for (const settings of [undefined, ...(VARIANTS[provider] ?? [])])
+			await exercise(mock, transport, provider, settings);
 	} finally {
 		await transport.close();
 		await mock.close();

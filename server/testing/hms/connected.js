@@ -22,12 +22,20 @@ export async function addRooms(admin, property, numbers) {
 }
 
 /** Connects a provider, and maps every room as suggested unless `map` is false. `prepare(hotel)` runs first. */
-export async function connectHotel({ admin, property, mock }, provider, { rooms = 3, map = true, prepare, settings } = {}) {
+export async function connectHotel(
+	{ admin, property, mock },
+	provider,
+	{ rooms = 3, map = true, prepare, settings } = {},
+) {
 	const numbers = roomNumbers(rooms);
 	const hotel = mock.addHotel(provider, { numbers, settings });
 	prepare?.(hotel);
 	await addRooms(admin, property, numbers);
-	const { id } = await admin.post("/integrations", { property_id: property.id, provider, credentials: hotel.credentials });
+	const { id } = await admin.post("/integrations", {
+		property_id: property.id,
+		provider,
+		credentials: hotel.credentials,
+	});
 	const path = `/integrations/${id}`;
 	const idle = () => waitUntil(async () => !(await admin.get(path)).syncing);
 	await idle();

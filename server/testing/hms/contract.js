@@ -31,7 +31,9 @@ export function createContract(document) {
 	}
 
 	function checkParameters(operation, { query, headers }) {
-		const declared = (operation.node.parameters ?? []).map((_, index) => locate([...operation.keys, "parameters", index]));
+		const declared = (operation.node.parameters ?? []).map((_, index) =>
+			locate([...operation.keys, "parameters", index]),
+		);
 		const problems = declared.flatMap(({ node: { name, in: place, required }, keys }) => {
 			const value = { path: operation.params?.[name], query: query[name], header: headers[name.toLowerCase()] }[place];
 			if (value === undefined) return required ? [`${place} ${name} is missing`] : [];

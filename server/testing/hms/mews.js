@@ -58,7 +58,11 @@ export const mews = {
 
 	routes: {
 		"POST /api/connector/v1/resources/getAll": ({ body }, hotel) =>
-			paged("Resources", hotel.rooms.map((room) => resource(room, hotel)), body),
+			paged(
+				"Resources",
+				hotel.rooms.map((room) => resource(room, hotel)),
+				body,
+			),
 
 		"POST /api/connector/v1/reservations/getAll/2023-06-06": ({ body }, hotel) =>
 			paged("Reservations", hotel.rooms.filter((room) => room.occupied).map(reservation), body),

@@ -72,7 +72,8 @@ export const opera = {
 
 		"PUT /hsk/v1/hotels/:hotelId/rooms/status"({ body }, hotel) {
 			const condition = conditionNamed(wordsOf(hotel), body.housekeepingRoomStatus);
-			if (!condition || hotel.refusesWrites) return { body: { warnings: [{ code: "HSK1", shortText: "Not allowed" }] } };
+			if (!condition || hotel.refusesWrites)
+				return { body: { warnings: [{ code: "HSK1", shortText: "Not allowed" }] } };
 			for (const { roomId } of body.roomList) hotel.write(hotel.roomWithId(roomId), condition);
 			return { body: { links: [] } };
 		},

@@ -16,7 +16,8 @@ function cleanStatus(room) {
 }
 
 function area(room, hotel) {
-	if (room.stamp?.at !== room.changedAt) room.stamp = { at: room.changedAt, text: localTime(room.changedAt, hotel.timeZone) };
+	if (room.stamp?.at !== room.changedAt)
+		room.stamp = { at: room.changedAt, text: localTime(room.changedAt, hotel.timeZone) };
 	return {
 		id: room.id,
 		name: room.number,
@@ -75,7 +76,9 @@ export const rms = {
 
 		"GET /webhooks": (_call, { webhooks }) => ({ body: webhooks.map(({ id, url }) => ({ id, endpoint: url })) }),
 
-		"POST /webhooks": ({ body }, hotel) => ({ body: { endpoint: body.endpoint, id: hotel.addWebhook({ url: body.endpoint }) } }),
+		"POST /webhooks": ({ body }, hotel) => ({
+			body: { endpoint: body.endpoint, id: hotel.addWebhook({ url: body.endpoint }) },
+		}),
 
 		"DELETE /webhooks/:id"({ params }, hotel) {
 			hotel.removeWebhook(params.id);
