@@ -17,7 +17,9 @@ export function timeOfChange(reportedAt, { lastReadAt, readAt }) {
 }
 
 /** Some providers store two of our statuses as one condition, so a room can agree without reading the same. */
-const agrees = (room, remote) => remote.status === room.status || remote.writes[room.status] === remote.condition;
+function agrees(room, { status, condition, writes }) {
+	return status === room.status || (writes[room.status] === condition && writes[status] === condition);
+}
 
 function providerWins(room, status, reason) {
 	if (status === room.status) return NO_CHANGE;

@@ -16,6 +16,8 @@ export function createEngine({ db, config, secrets, log }) {
 	const transport = createTransport({ mockUrl: config.hmsMockUrl });
 	const webhooks = createWebhooks({ db, config, secrets, log });
 	const accounts = new Map();
+	const running = new Set();
+	let isClosed = false;
 
 	function accountOf(integration) {
 		const { id, provider, property_id, credentials_ref, time_zone: timeZone } = integration;
@@ -45,6 +47,8 @@ export function createEngine({ db, config, secrets, log }) {
 	/** Gives the outcome of a sync that this error stopped. */
 	async function stoppedBy(error, integration, { hasRead }) {
 		if (error instanceof LeaseLost) throw error;
+		// Our own shutdown is no failure of the provider's, and the next start reads again.
+		if (isClosed) return {};
 		const isOurs = !(error instanceof HmsError);
 		log[isOurs ? "error" : "warn"](
 			{ integration: integration.id, stack: isOurs ? error.stack : undefined },
@@ -76,21 +80,28 @@ export function createEngine({ db, config, secrets, log }) {
 		}
 	}
 
+	async function syncUnderLease(id) {
+		const integration = await takeLease(db, id);
+		if (!integration) return;
+		const stopKeeping = keepLease(db, integration);
+		try {
+			await releaseLease(db, integration, await exchange(integration));
+		} catch (error) {
+			if (!(error instanceof LeaseLost)) throw error;
+		} finally {
+			stopKeeping();
+		}
+	}
+
 	return {
 		webhooks,
 
 		/** Does what is due for one integration, unless nothing is or another worker is at it. */
 		async sync(id) {
-			const integration = await takeLease(db, id);
-			if (!integration) return;
-			const stopKeeping = keepLease(db, integration);
-			try {
-				await releaseLease(db, integration, await exchange(integration));
-			} catch (error) {
-				if (!(error instanceof LeaseLost)) throw error;
-			} finally {
-				stopKeeping();
-			}
+			if (isClosed) return;
+			const run = syncUnderLease(id).finally(() => running.delete(run));
+			running.add(run);
+			await run;
 		},
 
 		/** Has every integration read. That also finds waiting writes whose wake-up was lost, as in a restore. */
@@ -120,6 +131,11 @@ export function createEngine({ db, config, secrets, log }) {
 			accounts.delete(id);
 		},
 
-		close: () => transport.close(),
+		/** Cuts off the syncs under way, and waits for them to give their leases back. */
+		async close() {
+			isClosed = true;
+			await transport.close();
+			await Promise.allSettled(running);
+		},
 	};
 }

@@ -167,7 +167,7 @@ test("a poll of 2,000 unchanged rooms writes no room and sends no alert", async 
 	const { property, admin, poll, integration } = await connect("apaleo", { rooms: 2000, prepare: startDirty });
 	// A row's xmin changes with every write to it.
 	const snapshot = async () => ({
-		alerts: (await admin.get("/alerts")).items,
+		alerts: (await admin.call("GET", "/alerts")).body,
 		...(await server.db.owner.one(sql`
 			select
 				array(select xmin::text from rooms where property_id = ${property.id} order by id) as rooms,

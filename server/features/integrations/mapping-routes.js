@@ -65,7 +65,9 @@ export async function mappingRoutes(app, { engine }) {
 		},
 		async handler(request) {
 			const { ours } = await request.read((tx) => loadRoomLists(tx, request.params.id));
-			return wholeList(firstChanges(request.body.rooms, ours, await engine.readRooms(request.params.id)));
+			// Unmapping moves no room, so it works while the provider is down.
+			const remotes = Object.values(request.body.rooms).some(Boolean) ? await engine.readRooms(request.params.id) : [];
+			return wholeList(firstChanges(request.body.rooms, ours, remotes));
 		},
 	});
 

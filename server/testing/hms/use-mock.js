@@ -1,4 +1,4 @@
-import { afterAll } from "vitest";
+import { afterAll, beforeAll } from "vitest";
 import { useServer } from "../server.js";
 import { syncedHotel } from "./connected.js";
 import { startMock } from "./index.js";
@@ -8,6 +8,8 @@ export async function useMockedServer(env) {
 	const mock = await startMock();
 	afterAll(mock.close);
 	const server = useServer({ HMS_MOCK_URL: mock.url, ...env });
+	// Tests count calls, so polls run only when a test asks for one.
+	beforeAll(() => server.db.owner.query("delete from pgboss.schedule where name = 'hms-poll'"));
 	return { mock, server, connect: (provider, options) => syncedHotel(server, mock, provider, options) };
 }
 
