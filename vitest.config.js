@@ -16,7 +16,8 @@ export default defineConfig({
 				},
 			},
 			{ test: { ...patient, name: "labels", include: ["{server/labels,bench}/**/*.test.js"] } },
-			{ test: { ...patient, name: "browser", include: ["e2e/**/*.test.js"], expect: { poll: { timeout: 20_000 } } } },
+			{ test: { ...patient, name: "simulation", include: ["e2e/simulation/*.test.js"] } },
+			{ test: { ...patient, name: "browser", include: ["e2e/*.test.js"], expect: { poll: { timeout: 20_000 } } } },
 		],
 	},
 });
