@@ -54,7 +54,15 @@ export const inviteSchema = accessSchema.extend({
 	org_id: id.optional(),
 });
 
-export const profileSchema = z.object({ name: requiredText(), language }).partial();
+export const profileSchema = z
+	.object({
+		name: requiredText(),
+		language,
+		phone: optionalText(40),
+		sms_consent: z.boolean(PRESENT),
+		push_enabled: z.boolean(PRESENT),
+	})
+	.partial();
 
 /** Offsets ("+02:00") and abbreviations ("IST") are refused: PostgreSQL ignores their daylight saving or misreads them. */
 function isTimeZone(timeZone) {

@@ -1,1 +1,52 @@
-export default {};
+export default {
+	alerts: {
+		title: "Alerts",
+		bell: "Alerts, %{unread} unread",
+		new: "New",
+		readAll: "Mark all as read",
+		filters: { all: "All", unread: "Unread" },
+		empty: { all: "No alerts yet", unread: "You're up to date" },
+		emptyMessage: "News of your rooms and work orders appears here.",
+	},
+	notifications: {
+		channels: { push: "Push", sms: "SMS" },
+		push: "Push notifications",
+		pushHint: "They arrive while Hotel Ops is open. The alert list keeps every alert either way.",
+		permission: {
+			undetermined: "Allow notifications on this device to see alerts as they arrive.",
+			denied: "Notifications are blocked in this device's settings. Your alerts are still under the bell.",
+			unavailable: "This device can't show notifications here. Your alerts are still under the bell.",
+		},
+		allow: "Allow notifications",
+		phone: "Phone number",
+		phoneHint: "Only you can see it. For a number from abroad, start with + and the country code.",
+		consent: "I agree to receive alerts by SMS at this number",
+		consented: "You agreed to SMS at %{phone} on %{moment}. Untick the box and save to stop at any time.",
+		smsOn: "Saved. SMS alerts are on",
+		smsOff: "Saved. SMS alerts are off",
+	},
+	notificationRules: {
+		intro: "Choose who gets each alert, and how. Changes are saved at once. SMS goes only to people who agreed to it.",
+		roles: "Roles to alert",
+		channels: "Besides the alert list, send by",
+		events: {
+			wo_created: "New work order",
+			wo_assigned: "Work assigned",
+			wo_updated: "Work order updated",
+			inspection_requested: "Inspection requested",
+			room_status_changed: "Room status changed",
+		},
+		hints: {
+			wo_created: "Nobody is told of an order that they may not see.",
+			wo_assigned: "Whoever is given an order or a room is always told.",
+			wo_updated: "The assignee and the person who reported it are always told.",
+			inspection_requested: "When a room moves to Inspection.",
+			room_status_changed: "The room's housekeeper is always told.",
+		},
+	},
+	fieldErrors: {
+		invalid_phone: "This is not a valid phone number",
+		country_code_required: "Start with + and the country code",
+		phone_for_consent: "Enter a number to receive SMS",
+	},
+};

@@ -1,6 +1,7 @@
 import sql from "sql-template-tag";
 import { updateRow } from "../../platform/database/statements.js";
 import { AppError } from "../../platform/errors.js";
+import { updateAlertPreferences } from "../alerts/preferences.js";
 
 /** Makes an organisation with this user as its Admin. */
 export async function foundOrganisation(tx, userId, { name, language = null }) {
@@ -18,9 +19,10 @@ export async function loadProfile(tx) {
 	return { ...user, members: members.map((member) => ({ ...member, name: user.name })) };
 }
 
-export async function updateProfile(tx, userId, { name, language }) {
+export async function updateProfile(tx, userId, { name, language, ...preferences }) {
 	if (name) await updateRow(tx, "users", userId, { name });
 	if (language) await tx.query(sql`update members set language = ${language}`);
+	await updateAlertPreferences(tx, preferences);
 	return userId;
 }
 

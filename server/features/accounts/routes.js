@@ -28,6 +28,10 @@ const Member = z.object({
 	role: z.enum(ROLES),
 	property_ids: z.array(id),
 	language: z.enum(LANGUAGES),
+	phone: z.string().nullable(),
+	sms_consent: z.boolean(),
+	sms_consent_at: timestamp.nullable(),
+	push_enabled: z.boolean(),
 });
 
 const Profile = z.object({
@@ -89,7 +93,11 @@ export async function accountRoutes(app) {
 	});
 
 	app.patch("/me", {
-		schema: { summary: "Change one's own name or language", body: profileSchema, response: { 200: Profile } },
+		schema: {
+			summary: "Change one's own name, language or notification settings",
+			body: profileSchema,
+			response: { 200: Profile },
+		},
 		handler: (request) => request.write((tx) => updateProfile(tx, request.userId, request.body), loadProfile),
 	});
 
