@@ -44,6 +44,9 @@ export function chooseLanguage(language) {
 
 export const rename = async (name) => useAccount.setState({ me: await accountService.updateMe({ name }) });
 
+/** Takes any of `phone`, `sms_consent` and `push_enabled`. */
+export const changeNotifications = async (fields) => useAccount.setState({ me: await accountService.updateMe(fields) });
+
 export async function setPassword(fields) {
 	await accountService.setPassword(fields);
 	useAccount.setState(({ me }) => ({ me: { ...me, password_required: false } }));

@@ -1,4 +1,4 @@
-/** Stand-ins for the camera, files and keychain, which need a device. Tests set and read them through `phone`. */
+/** Stand-ins for the camera, files, keychain and notifications, which need a device. Tests set and read them through `phone`. */
 import { createElement, useEffect, useImperativeHandle, useRef } from "react";
 import { View } from "react-native";
 
@@ -8,6 +8,8 @@ export const resetPhone = () =>
 	Object.assign(phone, {
 		cameraAllowed: true,
 		failedShots: 0,
+		notificationsAllowed: true,
+		notifications: [],
 		photoSize: { width: 4000, height: 3000 },
 		files: new Map(),
 		keychain: new Map(),
@@ -60,6 +62,18 @@ export const modules = {
 	camera: { CameraView, Camera: { requestCameraPermissionsAsync: permission, getCameraPermissionsAsync: permission } },
 	fileSystem: { File: Entry, Directory: Entry, Paths: { document: "file:///documents" } },
 	manipulator: { ImageManipulator: { manipulate: () => manipulation(phone.photoSize) }, SaveFormat: {} },
+	notifications: {
+		AndroidImportance: {},
+		getPermissionsAsync: async () => ({ granted: phone.notificationsAllowed, canAskAgain: false }),
+		setNotificationHandler() {},
+		setNotificationChannelAsync() {},
+		scheduleNotificationAsync: async ({ content }) => phone.notifications.push(content),
+		dismissAllNotificationsAsync: async () => phone.notifications.splice(0),
+		addNotificationResponseReceivedListener(listener) {
+			phone.tapNotification = (content) => listener({ notification: { request: { content } } });
+			return { remove() {} };
+		},
+	},
 	picker: { launchImageLibraryAsync: async () => ({ assets: [{ uri: "file:///library.heic" }] }) },
 	secureStore: {
 		getItemAsync: async (key) => phone.keychain.get(key) ?? null,

@@ -27,6 +27,7 @@ jest.mock("expo-camera", () => jest.requireActual("./phone").modules.camera);
 jest.mock("expo-file-system", () => jest.requireActual("./phone").modules.fileSystem);
 jest.mock("expo-image-manipulator", () => jest.requireActual("./phone").modules.manipulator);
 jest.mock("expo-image-picker", () => jest.requireActual("./phone").modules.picker);
+jest.mock("expo-notifications", () => jest.requireActual("./phone").modules.notifications);
 jest.mock("expo-secure-store", () => jest.requireActual("./phone").modules.secureStore);
 
 global.FormData = jest.requireActual("react-native/Libraries/Network/FormData").default;

@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import { useEffect } from "react";
 import { ErrorState, Screen, Skeleton } from "@/components/ui";
 import { SignOutButton } from "@/components/settings/SignOutButton";
+import { useAlertFeed } from "@/hooks/useAlertFeed";
 import { useRefresh } from "@/hooks/useRefresh";
 import { onStream, openStream } from "@/services/stream";
 import { refreshAccount, useAccount } from "@/stores/account";
@@ -15,6 +16,7 @@ export function SignedInLayout() {
 
 	useEffect(() => (session ? openStream(session) : undefined), [session]);
 	useEffect(() => onStream("property", refresh), [refresh]);
+	useAlertFeed();
 
 	if (known) return <Stack screenOptions={{ headerShown: false }} />;
 	return (

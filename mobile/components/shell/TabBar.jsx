@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { ScrollView, View } from "react-native";
+import { AlertBell } from "@/components/alerts/AlertBell";
 import { Icon, Row, Tap, Text } from "@/components/ui";
 import { useTrayStyles } from "@/components/ui/Tray";
 import { TAB_ICONS, tabsFor } from "@/constants/tabs";
@@ -43,7 +44,7 @@ export function TabBar({ state, navigation, insets }) {
 
 	if (!wide) return <View style={[styles.bottom, { marginBottom: insets.bottom }]}>{tabList}</View>;
 	return (
-		<Row gap="lg" style={styles.top}>
+		<Row style={styles.top}>
 			<Tap
 				label={`${t("properties.switch")}: ${property.name}`}
 				onPress={() => router.push("/properties")}
@@ -58,6 +59,7 @@ export function TabBar({ state, navigation, insets }) {
 			<ScrollView horizontal style={styles.scroller}>
 				{tabList}
 			</ScrollView>
+			<AlertBell />
 		</Row>
 	);
 }
@@ -85,7 +87,6 @@ function Tab({ label, icon, wide, chosen, onPress }) {
 const useStyles = makeStyles(({ colors, space }) => ({
 	bottom: { paddingHorizontal: space.sm, paddingTop: space.xs, paddingBottom: space.sm },
 	top: {
-		justifyContent: "space-between",
 		paddingHorizontal: space.xl,
 		paddingVertical: space.sm,
 		backgroundColor: colors.card,
@@ -93,7 +94,7 @@ const useStyles = makeStyles(({ colors, space }) => ({
 		borderColor: colors.border,
 	},
 	property: { maxWidth: "35%", flexDirection: "row", alignItems: "center", gap: space.sm },
-	scroller: { flexGrow: 0 },
+	scroller: { flexGrow: 0, marginLeft: "auto" },
 	wideTab: { paddingHorizontal: space.lg },
 	phoneTab: { minHeight: 52, flexShrink: 1, flexDirection: "column", gap: 0, paddingHorizontal: 2 },
 	// As in the system's own tab bars, these do not grow with the text size: five French labels must fit 360 px.

@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { use } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AlertBell } from "@/components/alerts/AlertBell";
 import { TYPE, WIDTHS } from "@/constants/tokens";
 import { useKeyboardOpen } from "@/hooks/useKeyboardOpen";
 import { useT } from "@/hooks/useT";
@@ -21,9 +22,11 @@ export function Screen({ title, subtitle, back, actions, footer, width = "form",
 	const t = useT();
 	const styles = useStyles();
 	const { wide } = useLayout();
+	// On a wider screen the tabs are at the top, with the bell beside them.
+	const abovePhoneTabs = use(BottomTabBarHeightContext) !== undefined && !wide;
 	const column = [styles.column, { maxWidth: WIDTHS[width] }];
 	return (
-		<View style={[styles.screen, { paddingBottom: useBottomInset() }]}>
+		<View style={[styles.screen, { paddingBottom: useBottomInset(abovePhoneTabs) }]}>
 			{title ? (
 				<Row style={[column, styles.header]}>
 					{back && (
@@ -40,6 +43,7 @@ export function Screen({ title, subtitle, back, actions, footer, width = "form",
 						) : null}
 					</Stack>
 					{actions}
+					{abovePhoneTabs && <AlertBell />}
 				</Row>
 			) : null}
 			{scroll ? (
@@ -63,11 +67,9 @@ export function Screen({ title, subtitle, back, actions, footer, width = "form",
 }
 
 /** Room for the home bar, unless the tab tray or the keyboard already lies between it and the screen. */
-function useBottomInset() {
+function useBottomInset(abovePhoneTabs) {
 	const { bottom } = useSafeAreaInsets();
-	const { wide } = useLayout();
-	const inTabs = use(BottomTabBarHeightContext) !== undefined;
-	return useKeyboardOpen() || (inTabs && !wide) ? 0 : bottom;
+	return useKeyboardOpen() || abovePhoneTabs ? 0 : bottom;
 }
 
 const useStyles = makeStyles(({ colors, space, type }) => ({
