@@ -6,7 +6,6 @@ const CHANNEL = "alerts";
 
 // Importing the library throws in Expo Go on Android, so it is loaded on first use, and never there.
 const isAvailable = () => !(Platform.OS === "android" && isRunningInExpoGo());
-// eslint-disable-next-line @typescript-eslint/no-require-imports
 const library = () => require("expo-notifications");
 
 /** A phone may ask unprompted. A browser asks only in answer to a tap. */
