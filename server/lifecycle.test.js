@@ -1,18 +1,12 @@
 import { readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
-import { describe, expect, onTestFinished, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { openDatabase } from "./platform/database/index.js";
 import { apiClient, openHotel, photoForm } from "./testing/client.js";
-import { createTestDatabase, ON_POSTGRES } from "./testing/database.js";
+import { ON_POSTGRES } from "./testing/database.js";
 import { smallJpeg } from "./testing/images.js";
-import { runCommand, scratchFolder } from "./testing/process.js";
-
-async function newInstall() {
-	const database = await createTestDatabase();
-	onTestFinished(database.drop);
-	return { DATA_DIR: await scratchFolder(), ...database.env };
-}
+import { newInstall, runCommand, scratchFolder } from "./testing/process.js";
 
 test("a saved asset, its photo and its Idempotency-Key survive kill -9", async () => {
 	const install = await newInstall();

@@ -62,17 +62,3 @@ begin
 	values (queue, data, start_after, 5, 10, true, interval '5 minutes');
 	perform pg_notify('jobs', queue);
 end $$;
-
--- pg-boss makes its tables at run time. Users have no grant on them, and get row security as a second lock.
-create function secure_job_tables() returns void
-language plpgsql as $$
-declare
-	job_table regclass;
-begin
-	for job_table in
-		select oid from pg_class
-		where relnamespace = 'pgboss'::regnamespace and relkind in ('r', 'p') and not relrowsecurity order by oid
-	loop
-		execute format('alter table %s enable row level security', job_table);
-	end loop;
-end $$;

@@ -25,8 +25,17 @@ export function createJobs(db, log) {
 		}
 	}
 
+	/** pg-boss makes its tables at run time. Users have no grant on them, and get row security as a second lock. */
+	async function createTables() {
+		await boss.start();
+		for (const name of queues.keys()) await boss.createQueue(name);
+		const unsecured = await db.owner.rows(`
+			select oid::regclass::text as name from pg_class
+			where relnamespace = 'pgboss'::regnamespace and relkind in ('r', 'p') and not relrowsecurity`);
+		for (const { name } of unsecured) await db.owner.query(`alter table ${name} enable row level security`);
+	}
+
 	async function startQueue(name, { cron, concurrency, workerIds }) {
-		await boss.createQueue(name);
 		while (workerIds.length < concurrency) {
 			workerIds.push(await boss.work(name, { pollingIntervalSeconds: 5 }, ([job]) => run(name, job)));
 		}
@@ -44,10 +53,10 @@ export function createJobs(db, log) {
 			queues.set(name, { handler, cron, concurrency, workerIds: [] });
 		},
 		async start() {
-			await boss.start();
+			// Two processes that create a queue at once deadlock.
+			await db.takingTurns(createTables);
 			await db.listen("jobs", { onMessage: wake });
 			for (const [name, queue] of queues) await startQueue(name, queue);
-			await db.owner.query("select secure_job_tables()");
 		},
 		close: () => boss.stop({ timeout: 10_000 }),
 	};

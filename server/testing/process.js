@@ -5,6 +5,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { onTestFinished } from "vitest";
+import { createTestDatabase } from "./database.js";
 
 const CLI = fileURLToPath(new URL("../cli.js", import.meta.url));
 
@@ -40,5 +41,12 @@ export function runCommand(env, args = []) {
 
 	const stop = (signal) => (child.kill(signal), exited);
 	onTestFinished(() => stop("SIGKILL"));
-	return { ready, exited, stop, output: () => output };
+	return { pid: child.pid, ready, exited, stop, output: () => output };
+}
+
+/** The settings of a new, empty install on the engine under test, which lasts for one test. */
+export async function newInstall() {
+	const database = await createTestDatabase();
+	onTestFinished(database.drop);
+	return { DATA_DIR: await scratchFolder(), ...database.env };
 }

@@ -79,6 +79,7 @@ export async function openEmbeddedEngine(dataDir, clientOptions) {
 
 	return {
 		pool,
+		takingTurns: (work) => work(),
 		async listen(channel, { onMessage }) {
 			const client = await pool.connect();
 			client.on("notification", (message) => message.channel === channel && onMessage(message.payload));

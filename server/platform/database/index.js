@@ -38,7 +38,7 @@ function queriesOn(query) {
  * the embedded engine has one connection, so a second transaction would wait for ever.
  */
 export async function openDatabase({ databaseUrl, dataDir }) {
-	const { pool, listen, close } = await (databaseUrl
+	const { pool, listen, takingTurns, close } = await (databaseUrl
 		? openPostgresEngine(databaseUrl, { types })
 		: openEmbeddedEngine(dataDir, { types }));
 
@@ -86,6 +86,7 @@ export async function openDatabase({ databaseUrl, dataDir }) {
 			script: (text, values) => withRollback((query) => query(text, values)),
 		},
 		listen,
+		takingTurns,
 		close,
 	};
 }

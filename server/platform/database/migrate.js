@@ -13,14 +13,13 @@ export const migrationsOn = (tx) =>
 		execQuery: tx.query,
 	});
 
-/** Applies the missing migrations, all or none. Servers that start together take turns. */
-export function migrate(db) {
-	return db.asOwner(async (tx) => {
-		await tx.query("select pg_advisory_xact_lock(hashtext('hotel-ops migrations'))");
-		const migrations = migrationsOn(tx);
-		if ((await migrations.getDatabaseVersion()) > (await migrations.getMaxVersion())) {
-			throw new SetupError("This data was written by a newer release of Hotel Ops. Upgrade before opening it.");
-		}
-		await migrations.migrate();
-	});
+async function applyMissing(tx) {
+	const migrations = migrationsOn(tx);
+	if ((await migrations.getDatabaseVersion()) > (await migrations.getMaxVersion())) {
+		throw new SetupError("This data was written by a newer release of Hotel Ops. Upgrade before opening it.");
+	}
+	await migrations.migrate();
 }
+
+/** Applies the missing migrations, all or none. */
+export const migrate = (db) => db.takingTurns(() => db.asOwner(applyMissing));

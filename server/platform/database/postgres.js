@@ -31,9 +31,21 @@ export async function openPostgresEngine(connectionString, clientOptions) {
 		await client.query(`listen ${channel}`);
 	}
 
+	/** Runs `work` while no other process is doing so. The lock ends with its connection. */
+	async function takingTurns(work) {
+		const client = await pool.connect();
+		try {
+			await client.query("select pg_advisory_lock(hashtext('hotel-ops set-up'))");
+			return await work();
+		} finally {
+			client.release(true);
+		}
+	}
+
 	return {
 		pool,
 		listen,
+		takingTurns,
 		async close() {
 			closed = true;
 			await Promise.all([pool, ...listeners].map((connection) => connection.end()));
