@@ -15,7 +15,7 @@ const card = (app, name) => app.page.getByRole("button", { name }).filter({ visi
 
 async function openBoiler(user, tab = "Assets") {
 	const app = await browser.openAs(user, property);
-	await app.goTo(tab);
+	await app.tab(tab).click();
 	await card(app, /^Boiler/).click();
 	return app;
 }

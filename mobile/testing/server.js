@@ -74,6 +74,8 @@ const ROUTES = {
 	"POST /assets": ({ key, body }) => withPhotos(createOnce(server.assets, key, body)),
 	"GET /assets/:id": ({ id }) => withPhotos(assetById(id)),
 	"PATCH /assets/:id": ({ id, body }) => withPhotos(Object.assign(assetById(id), body)),
+	"GET /assets/:id/readings": () => ({ items: [], next_cursor: null }),
+	"GET /pm-schedules": () => ({ items: [], next_cursor: null }),
 	"POST /photos": ({ key, body }) => createOnce(server.photos, key, { asset_id: body.getAll("asset_id")[0] }),
 };
 
