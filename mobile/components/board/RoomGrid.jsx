@@ -37,29 +37,34 @@ export function RoomGrid({ rooms, header, empty, onRefresh }) {
 	}
 
 	return (
-		<FlatList
-			data={lines}
-			renderItem={({ item }) =>
-				item.rooms ? (
-					<TileRow rooms={item.rooms} height={item.length} columns={measures.columns} />
-				) : (
-					<FloorHeading floor={item.floor} count={item.count} height={item.length} />
-				)
-			}
-			getItemLayout={(_, index) => ({ index, length: lines[index].length, offset: headerHeight + lines[index].offset })}
-			ListHeaderComponent={
-				<View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)} style={styles.header}>
-					{header}
-				</View>
-			}
-			ListEmptyComponent={empty}
-			windowSize={5}
-			maxToRenderPerBatch={4}
-			refreshing={pulled}
-			onRefresh={pull}
-			style={styles.list}
-			contentContainerStyle={styles.content}
-		/>
+		<View style={styles.frame}>
+			<FlatList
+				data={lines}
+				renderItem={({ item }) =>
+					item.rooms ? (
+						<TileRow rooms={item.rooms} height={item.length} columns={measures.columns} />
+					) : (
+						<FloorHeading floor={item.floor} count={item.count} height={item.length} />
+					)
+				}
+				getItemLayout={(_, index) => ({
+					index,
+					length: lines[index].length,
+					offset: headerHeight + lines[index].offset,
+				})}
+				ListHeaderComponent={
+					<View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)} style={styles.header}>
+						{header}
+					</View>
+				}
+				ListEmptyComponent={empty}
+				windowSize={5}
+				maxToRenderPerBatch={4}
+				refreshing={pulled}
+				onRefresh={pull}
+				contentContainerStyle={styles.content}
+			/>
+		</View>
 	);
 }
 
@@ -93,9 +98,9 @@ const FloorHeading = memo(function FloorHeading({ floor, count, height }) {
 });
 
 const useStyles = makeStyles(({ colors, space }) => ({
-	list: { marginHorizontal: -space.xs, marginTop: -space.xs },
+	frame: { flex: 1, marginHorizontal: -space.xs, marginTop: -space.xs },
 	content: { flexGrow: 1, paddingBottom: space.md },
-	header: { gap: space.sm, paddingHorizontal: space.xs },
+	header: { gap: space.sm, paddingHorizontal: space.xs, paddingTop: space.xs },
 	row: { flexDirection: "row" },
 	cell: { padding: space.xs },
 	heading: { paddingHorizontal: space.xs, paddingTop: space.xs },

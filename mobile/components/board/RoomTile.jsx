@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { memo } from "react";
 import { View } from "react-native";
 import { Icon, Tap, Text } from "@/components/ui";
-import { STATUS_TONES } from "@/constants/rooms";
+import { STATUS_FILLS, STATUS_TONES } from "@/constants/rooms";
 import { tinted } from "@/constants/tokens";
 import { useT } from "@/hooks/useT";
 import { makeStyles, useTheme } from "@/hooks/useTheme";
@@ -13,7 +13,7 @@ export const RoomTile = memo(function RoomTile({ room }) {
 	const t = useT();
 	const styles = useStyles();
 	const tone = STATUS_TONES[room.status];
-	const colour = useTheme().colors[tone];
+	const colour = useTheme().colors[STATUS_FILLS[room.status]];
 	const housekeeper = useStaffName(room.property_id, room.assigned_to);
 	const status = t(`rooms.statuses.${room.status}`);
 	const label = [t("rooms.one", room), status, room.failure_note && t("rooms.failed")];
