@@ -167,7 +167,7 @@ test("a poll of 2,000 unchanged rooms writes no room and sends no alert", async 
 	const { property, admin, poll, integration } = await connect("apaleo", { rooms: 2000, prepare: startDirty });
 	// A row's xmin changes with every write to it.
 	const snapshot = async () => ({
-		alerts: (await admin.call("GET", "/alerts")).body,
+		alerts: (await admin.get("/alerts")).items,
 		...(await server.db.owner.one(sql`
 			select
 				array(select xmin::text from rooms where property_id = ${property.id} order by id) as rooms,
@@ -178,4 +178,6 @@ test("a poll of 2,000 unchanged rooms writes no room and sends no alert", async 
 	await poll();
 	expect((await integration()).last_sync_at > last_sync_at).toBe(true);
 	expect(await snapshot()).toEqual(before);
+	// Room 101's first sync shows that a move would have been noticed.
+	expect([before.events, before.alerts.length]).toEqual([1, 1]);
 });
