@@ -1,7 +1,7 @@
 import { beforeEach, expect, test } from "vitest";
 import { photoForm } from "../server/testing/client.js";
 import { plainImage, smallJpeg } from "../server/testing/images.js";
-import { addRoom } from "../server/testing/orders.js";
+import { storeRoom } from "../server/testing/rooms.js";
 import { useServer } from "../server/testing/server.js";
 import { useBrowser } from "./support/browser.js";
 
@@ -37,7 +37,7 @@ async function openForm(user, options) {
 }
 
 test("check 5, Auto-escalation: a low-priority order for an occupied room saves as high, with the flag", async () => {
-	await addRoom(server, property, { number: "103", status: "occupied" });
+	await storeRoom(server, property, { number: "103", status: "occupied" });
 	const app = await openOrders(await server.hire(property, "housekeeper"));
 	await expect(app.text("Create your first work order")).toBeVisible();
 	await app.tap("Create work order");
@@ -89,7 +89,7 @@ test("lost replies to a save and to its photo leave one order with one photo", a
 
 test("a title of 121 characters and another property's room get a message, and the form keeps its text", async () => {
 	const annex = await admin.post("/properties", { name: "Annex", time_zone: "UTC" });
-	const room = await addRoom(server, annex);
+	const room = await storeRoom(server, annex);
 	const app = await openOrders(admin);
 	app.allowError(/status of 400/);
 	await app.page.goto(`${server.url}/app/orders/new?room_id=${room.id}`);
@@ -184,7 +184,7 @@ test("a manager narrows the list by tab and filter, and cancels an order", async
 
 test("a housekeeper opens their room from My tasks, sees what is reported, and adds a fault", async () => {
 	const housekeeper = await server.hire(property, "housekeeper");
-	const room = await addRoom(server, property, { number: "204", status: "turning" });
+	const room = await storeRoom(server, property, { number: "204", status: "turning" });
 	await admin.patch(`/rooms/${room.id}`, { assigned_to: housekeeper.memberId });
 	await report({ title: "Loose socket", room_id: room.id });
 	const app = await browser.openAs(housekeeper, property);

@@ -97,12 +97,20 @@ export function createRecordStore({ name, service, matches, compare }) {
 			await load(query, { before: list.ids, cursor: list.cursor, atLeast: 0 });
 	}
 
+	/** The latest call for each record being fetched. Replies can pass each other, and only that one counts. */
+	const fetching = new Map();
+
 	async function refreshRecord(id) {
+		const call = service.get(id);
+		fetching.set(id, call);
 		try {
-			return put(await service.get(id));
+			const record = await call;
+			return fetching.get(id) === call ? put(record) : record;
 		} catch (error) {
 			if (error.code === "not_found") remove(id);
 			throw error;
+		} finally {
+			if (fetching.get(id) === call) fetching.delete(id);
 		}
 	}
 

@@ -66,6 +66,7 @@ const ROUTES = {
 	"GET /room-transitions": () => ({ items: [], next_cursor: null }),
 	"GET /alerts/unread": () => ({ count: 0 }),
 	"POST /device-tokens": () => ({}),
+	"GET /work-orders": () => ({ items: [], next_cursor: null }),
 	"POST /assets/scan": () => READING,
 	"GET /assets": ({ query }) => ({
 		items: server.assets.filter(({ serial }) => !query.serial || serial === query.serial).map(withPhotos),

@@ -57,3 +57,15 @@ test("a refresh keeps the pages that were showing", async () => {
 	await store.refreshList(OPEN);
 	expect(shown()).toHaveLength(2 * PAGE);
 });
+
+test("a slow reply for a record does not undo a newer one", async () => {
+	const replies = [];
+	const service = { get: () => new Promise((resolve) => replies.push(resolve)) };
+	const store = createRecordStore({ name: "replies", service });
+	const [older, newer] = [store.refreshRecord("a"), store.refreshRecord("a")];
+	replies[1]({ id: "a", status: "on_hold" });
+	await newer;
+	replies[0]({ id: "a", status: "open" });
+	await older;
+	expect(store.useStore.getState().records.a.status).toBe("on_hold");
+});

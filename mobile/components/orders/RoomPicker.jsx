@@ -8,5 +8,13 @@ export function RoomPicker({ propertyId, ...props }) {
 	const t = useT();
 	const { items } = useRooms(propertyId);
 	const options = useMemo(() => items.map(({ id, number }) => ({ value: id, label: number })), [items]);
-	return <SearchPicker optional label={t("orders.fields.room")} options={options} {...props} />;
+	return (
+		<SearchPicker
+			optional
+			label={t("orders.fields.room")}
+			placeholder={t("orders.noRoom")}
+			options={options}
+			{...props}
+		/>
+	);
 }

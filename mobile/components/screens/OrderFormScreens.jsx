@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { orderFields } from "@rules/work-orders";
 import { OrderFields } from "@/components/orders/OrderFields";
 import { PhotoStrip } from "@/components/orders/PhotoStrip";
@@ -45,9 +45,12 @@ function EditOrder({ order }) {
 	const t = useT();
 	const [opened] = useState(order);
 	const back = `/orders/${order.id}`;
+	const sent = useRef({});
 
 	function save(fields) {
-		const changes = changesTo(opened, fields);
+		// An earlier try may have been saved, so a field that is back at its first value may be a change too.
+		const changes = { ...changesTo({ ...opened, ...sent.current }, fields), ...changesTo(opened, fields) };
+		sent.current = changes;
 		return Object.keys(changes).length > 0 && updateOrder(order.id, changes);
 	}
 

@@ -22,6 +22,7 @@ export default {
 		},
 		filters: "Filters",
 		clearFilters: "Clear filters",
+		noRoom: "No room",
 		any: "Any",
 		empty: {
 			first: "Create your first work order",

@@ -22,6 +22,7 @@ export default {
 		},
 		filters: "Filtros",
 		clearFilters: "Quitar filtros",
+		noRoom: "Ninguna",
 		any: "Cualquiera",
 		empty: {
 			first: "Crea tu primera orden de trabajo",

@@ -22,6 +22,7 @@ export default {
 		},
 		filters: "Filtres",
 		clearFilters: "Effacer les filtres",
+		noRoom: "Aucune",
 		any: "Tout",
 		empty: {
 			first: "Créez votre première intervention",

@@ -1,10 +1,10 @@
-import { io } from "socket.io-client";
 import sql from "sql-template-tag";
 import { beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
 import { photoForm } from "../../testing/client.js";
 import { smallJpeg } from "../../testing/images.js";
-import { addRoom } from "../../testing/orders.js";
+import { storeRoom } from "../../testing/rooms.js";
 import { useServer } from "../../testing/server.js";
+import { connectSocket } from "../../testing/stream.js";
 
 const server = useServer();
 let admin, property, room, asset, secret;
@@ -25,12 +25,9 @@ async function reportSecret() {
 
 /** Every event that reaches a user from now on, as `[name, payload]`. */
 async function listenAs({ token }) {
-	const socket = io(server.url, { path: "/stream", transports: ["websocket"], auth: { token } });
+	const socket = await connectSocket(server.url, token);
 	onTestFinished(() => socket.close());
-	const heard = [];
-	socket.onAny((...event) => heard.push(event));
-	await new Promise((resolve, reject) => socket.on("connect", resolve).on("connect_error", reject));
-	return heard;
+	return socket.heard;
 }
 
 const hears = (heard, name, { id }) =>
@@ -38,7 +35,7 @@ const hears = (heard, name, { id }) =>
 
 beforeAll(async () => {
 	({ admin, property } = await server.openHotel());
-	room = await addRoom(server, property);
+	room = await storeRoom(server, property);
 	asset = await admin.post("/assets", { property_id: property.id, name: "Boiler", serial: "H123" });
 	secret = await reportSecret();
 });

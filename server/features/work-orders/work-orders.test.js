@@ -4,7 +4,7 @@ import { beforeAll, describe, expect, test } from "vitest";
 import { PRIORITIES } from "../../../rules/work-orders.js";
 import { photoForm } from "../../testing/client.js";
 import { smallJpeg } from "../../testing/images.js";
-import { addRoom } from "../../testing/orders.js";
+import { storeRoom } from "../../testing/rooms.js";
 import { useServer } from "../../testing/server.js";
 
 const server = useServer();
@@ -15,7 +15,7 @@ beforeAll(async () => {
 	technician = await server.hire(property, "technician");
 });
 
-const newRoom = (status) => addRoom(server, property, { status });
+const newRoom = (status = "ready") => storeRoom(server, property, { status });
 const body = (fields) => ({ property_id: property.id, title: "Leak", ...fields });
 const report = (fields, user = technician) => user.post("/work-orders", body(fields));
 const edit = (order, changes, user = technician) => user.call("PATCH", `/work-orders/${order.id}`, changes);
@@ -72,7 +72,7 @@ describe("an order's course", () => {
 			["title", "  ", "required"],
 			["description", "x".repeat(10_001), "too_long"],
 			["due_at", "2031-03-30T09:00", "invalid"],
-			["room_id", (await addRoom(server, other)).id, "room_elsewhere"],
+			["room_id", (await storeRoom(server, other)).id, "room_elsewhere"],
 			["asset_id", asset.id, "asset_elsewhere"],
 			["assignee_id", (await server.hire(other, "technician")).memberId, "assignee_elsewhere"],
 		]) {
