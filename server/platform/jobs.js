@@ -1,27 +1,54 @@
+import { EventEmitter, once } from "node:events";
+import { setImmediate as nextTurn } from "node:timers/promises";
 import PgBoss from "pg-boss";
+
+const POLL_MS = 5000;
 
 /**
  * Background work, on pg-boss. Jobs are rows, so they survive a restart and are shared between processes.
  * Add one with SQL's `enqueue(queue, data, start_after)`, in the transaction that calls for it.
+ *
+ * Jobs are fetched here and not by pg-boss's `work`, which does not await marking a job as done: if the database is
+ * away at that moment, the rejection ends the process.
  */
 export function createJobs(db, log) {
-	const boss = new PgBoss({ db: { executeSql: db.owner.script } });
-	boss.on("error", (error) => log.error(`Jobs: ${error.message}`));
 	const queues = new Map();
+	const wakeUps = new EventEmitter().setMaxListeners(0);
+	const workers = [];
+	const statements = new Set();
+	let closing = false;
 
-	function wake(name) {
-		for (const workerId of queues.get(name)?.workerIds ?? []) boss.notifyWorker(workerId);
+	function executeSql(text, values) {
+		const statement = db.owner.script(text, values).finally(() => statements.delete(statement));
+		statements.add(statement);
+		return statement;
 	}
+	const report = (error) => log.error(`Jobs: ${error.message}`);
+	const boss = new PgBoss({ db: { executeSql } }).on("error", report);
 
-	async function run(name, job) {
+	/** Runs the queue's next job, and says whether there was one. */
+	async function runNext(name) {
+		const [job] = await boss.fetch(name);
+		if (!job) return false;
 		try {
 			await queues.get(name).handler(job.data);
+			await boss.complete(name, job.id);
 		} catch (error) {
 			log.error({ queue: name, stack: error.stack }, error.message);
-			throw new Error(error.message);
-		} finally {
-			// Left alone, a worker rests for its polling interval between jobs.
-			wake(name);
+			await boss.fail(name, job.id, { message: error.message });
+		}
+		return true;
+	}
+
+	async function work(name) {
+		while (!closing) {
+			// Listening starts before the fetch, so that a job added during it is not left until the next poll.
+			const rest = new AbortController();
+			const woken = once(wakeUps, name, { signal: rest.signal }).catch(() => {});
+			const poll = setTimeout(() => rest.abort(), POLL_MS);
+			if (!(await runNext(name).catch(report))) await woken;
+			clearTimeout(poll);
+			rest.abort();
 		}
 	}
 
@@ -35,13 +62,12 @@ export function createJobs(db, log) {
 		for (const { name } of unsecured) await db.owner.query(`alter table ${name} enable row level security`);
 	}
 
-	async function startQueue(name, { cron, concurrency, workerIds }) {
-		while (workerIds.length < concurrency) {
-			workerIds.push(await boss.work(name, { pollingIntervalSeconds: 5 }, ([job]) => run(name, job)));
+	async function startQueue(name, { cron, concurrency }) {
+		if (cron) {
+			await boss.schedule(name, cron);
+			await db.owner.query("select enqueue($1)", [name]);
 		}
-		if (!cron) return;
-		await boss.schedule(name, cron);
-		await db.owner.query("select enqueue($1)", [name]);
+		workers.push(...Array.from({ length: concurrency }, () => work(name)));
 	}
 
 	return {
@@ -50,14 +76,21 @@ export function createJobs(db, log) {
 		 * With `cron` it also runs on that schedule (UTC), and once at each start to catch up.
 		 */
 		define(name, handler, { cron, concurrency = 1 } = {}) {
-			queues.set(name, { handler, cron, concurrency, workerIds: [] });
+			queues.set(name, { handler, cron, concurrency });
 		},
 		async start() {
 			// Two processes that create a queue at once deadlock.
 			await db.takingTurns(createTables);
-			await db.listen("jobs", { onMessage: wake });
+			await db.listen("jobs", { onMessage: (name) => wakeUps.emit(name) });
 			for (const [name, queue] of queues) await startQueue(name, queue);
 		},
-		close: () => boss.stop({ timeout: 10_000 }),
+		/** Lets the jobs under way finish, and pg-boss's own statements too. */
+		async close() {
+			closing = true;
+			for (const name of queues.keys()) wakeUps.emit(name);
+			await Promise.all(workers);
+			await boss.stop({ graceful: false });
+			while (statements.size > 0) await Promise.allSettled(statements).then(nextTurn);
+		},
 	};
 }
