@@ -5,7 +5,7 @@ import { createUserStore } from "./userStore";
 export const alerts = createRecordStore({
 	name: "alerts",
 	service: alertService,
-	matches: (alert, { unread }) => !unread || !alert.read_at,
+	matches: (alert, { unread }) => !unread || alert.unread,
 	compare: (a, b) => Date.parse(b.created_at) - Date.parse(a.created_at) || b.id.localeCompare(a.id),
 });
 

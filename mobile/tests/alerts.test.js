@@ -15,7 +15,7 @@ const ALERT = {
 	property_id: PROPERTY.id,
 	work_order_id: "id-order",
 	created_at: "2026-06-15T12:00:00.000Z",
-	read_at: null,
+	unread: true,
 };
 const PUSH = { title: ALERT.title, body: ALERT.body, data: ALERT };
 
@@ -23,7 +23,7 @@ beforeEach(async () => {
 	Object.assign(server.routes, {
 		"GET /alerts": () => ({ items: [ALERT], next_cursor: null }),
 		"GET /alerts/unread": () => ({ count: 100 }),
-		"POST /alerts/:id/read": () => ({ ...ALERT, read_at: ALERT.created_at }),
+		"POST /alerts/:id/read": () => ({ ...ALERT, unread: false }),
 		"GET /work-orders/:id": () => refusal(404, "not_found"),
 	});
 	await signIn();

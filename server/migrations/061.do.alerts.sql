@@ -38,15 +38,21 @@ create policy own on alerts using (
 	end
 );
 
--- Alerts with all that their wording needs.
+-- "Mark all as read" moves this one time, however many alerts lie before it.
+alter table users add alerts_read_until timestamptz not null default 'epoch';
+grant select (alerts_read_until), update (alerts_read_until) on users to hotel_ops_user;
+
+-- Alerts with all that their wording needs, for the signed-in user. `unread` is in a form that the index serves.
 create view alert_records with (security_invoker) as
-select a.id, a.member_id, a.property_id, a.room_id, a.work_order_id, a.event, a.kind, a.facts, a.created_at, a.read_at,
+select a.id, a.member_id, a.property_id, a.room_id, a.work_order_id, a.event, a.kind, a.facts, a.created_at,
+	a.read_at is null and a.created_at > (select alerts_read_until from users where id = current_user_id()) as unread,
 	(select language from members where id = a.member_id) as language,
 	(select name from properties where id = a.property_id) as property_name,
 	(select title from work_orders where id = a.work_order_id) as order_title,
-	(
-		select number from rooms where id = coalesce(a.room_id, (select room_id from work_orders where id = a.work_order_id))
-	) as room_number
+	case
+		when a.room_id is not null then (select number from rooms where id = a.room_id)
+		else (select r.number from work_orders w join rooms r on r.id = w.room_id where w.id = a.work_order_id)
+	end as room_number
 from alerts a;
 grant select on alert_records to hotel_ops_user;
 

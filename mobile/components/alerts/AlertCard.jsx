@@ -17,7 +17,7 @@ const ICONS = {
 export const AlertCard = memo(function AlertCard({ alert }) {
 	const t = useT();
 	const zone = useAccount(({ properties }) => properties?.find(({ id }) => id === alert.property_id)?.time_zone);
-	const unread = !alert.read_at;
+	const { unread } = alert;
 	const moment = formatMoment(t, alert.created_at, zone);
 	return (
 		<Card

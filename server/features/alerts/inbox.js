@@ -15,7 +15,7 @@ const Alert = z.object({
 	room_id: id.nullable(),
 	work_order_id: id.nullable(),
 	created_at: timestamp,
-	read_at: timestamp.nullable(),
+	unread: z.boolean(),
 });
 
 const Unread = z.object({ count: z.number().describe(`Counted no further than ${MOST_UNREAD}`) });
@@ -23,7 +23,7 @@ const Unread = z.object({ count: z.number().describe(`Counted no further than ${
 const worded = (alert) => ({ ...alert, ...wordAlert(alert) });
 
 async function listAlerts(tx, { property_id, unread, ...page }) {
-	const filters = [property_id && sql`property_id = ${property_id}`, unread && sql`read_at is null`];
+	const filters = [property_id && sql`property_id = ${property_id}`, unread && sql`unread`];
 	const source = { columns: sql`*`, from: sql`alert_records`, filters, order: ["created_at", "id"], descending: true };
 	const list = await selectPage(tx, source, page);
 	return { ...list, items: list.items.map(worded) };
@@ -34,7 +34,7 @@ const loadAlert = async (tx, alertId) => worded(await tx.one(sql`select * from a
 // The order makes the planner walk the index and stop at the limit.
 const countUnread = (tx) =>
 	tx.one(sql`
-		select count(*) from (select from alerts where read_at is null order by created_at desc limit ${MOST_UNREAD}) unread`);
+		select count(*) from (select from alert_records where unread order by created_at desc limit ${MOST_UNREAD}) latest`);
 
 async function markRead(tx, alertId) {
 	await tx.query(sql`update alerts set read_at = now() where id = ${alertId} and read_at is null`);
@@ -42,7 +42,7 @@ async function markRead(tx, alertId) {
 }
 
 async function markAllRead(tx, userId) {
-	await tx.query("update alerts set read_at = now() where read_at is null");
+	await tx.query(sql`update users set alerts_read_until = now() where id = ${userId}`);
 	return userId;
 }
 

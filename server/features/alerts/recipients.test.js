@@ -20,7 +20,7 @@ test("by default a move to Inspection gives one alert each: a request to those w
 		expect(await alertsOf(member)).toEqual(["inspection_requested: Room 101 is waiting for inspection"]);
 	}
 	expect((await admin.get("/alerts")).items).toMatchObject([
-		{ event: "room_status_changed", body: "Turning → Inspection · Harbour Inn", room_id: hotel.room.id, read_at: null },
+		{ event: "room_status_changed", body: "Turning → Inspection · Harbour Inn", room_id: hotel.room.id, unread: true },
 	]);
 	for (const member of [housekeeper, technician]) expect(await alertsOf(member)).toEqual([]);
 });
@@ -120,10 +120,12 @@ test("alerts are read one at a time or all at once, by their owner alone", async
 
 	const path = `/alerts/${first.items[0].id}/read`;
 	expect((await admin.call("POST", path)).status).toBe(404);
-	expect((await manager.post(path)).read_at).not.toBeNull();
+	expect((await manager.post(path)).unread).toBe(false);
 	expect((await manager.get("/alerts?unread=true")).items).toHaveLength(2);
 	expect(await manager.post("/alerts/read")).toEqual({ count: 0 });
 	expect(await admin.get("/alerts/unread")).toEqual({ count: 3 });
+	await hotel.report(housekeeper);
+	expect((await manager.get("/alerts")).items.map(({ unread }) => unread)).toEqual([true, false, false, false]);
 });
 
 test("history that is loaded alerts nobody, but a hotel system's late report does", async () => {
