@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { LIMITS } from "@rules/limits";
 import { AssetCard } from "@/components/assets/AssetCard";
-import { Button, Card, EmptyState, ListRow, PagedList, Screen, SearchInput } from "@/components/ui";
+import { AddButton, Button, Card, EmptyState, ListRow, PagedList, Screen, SearchInput } from "@/components/ui";
 import { useDebounced } from "@/hooks/useDebounced";
 import { useRecordList } from "@/hooks/useRecords";
 import { useT } from "@/hooks/useT";
@@ -27,15 +27,7 @@ export function AssetsScreen({ property }) {
 			<Button icon="scan" title={t("scan.title")} onPress={openScan} />
 		</EmptyState>
 	);
-	const add = (
-		<Button
-			variant="secondary"
-			icon="add"
-			title={t(wide ? "assets.add" : "common.add")}
-			label={t("assets.add")}
-			onPress={() => router.push("/equipment/new")}
-		/>
-	);
+	const add = <AddButton title={t("assets.add")} onPress={() => router.push("/equipment/new")} />;
 
 	return (
 		<Screen title={t("assets.title")} subtitle={!wide && property.name} actions={add} width="page" scroll={false}>

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { ScheduleCard } from "@/components/maintenance/ScheduleCard";
-import { Button, EmptyState, PagedList, Row, Screen, Stack, Text } from "@/components/ui";
+import { AddButton, Button, EmptyState, PagedList, Row, Screen, Stack, Text } from "@/components/ui";
 import { MANAGER_ROLES } from "@/constants/roles";
 import { useRecordList } from "@/hooks/useRecords";
 import { useT } from "@/hooks/useT";
@@ -24,15 +24,7 @@ export function SchedulesScreen({ property }) {
 			{manages && <Button icon="add" title={t("schedules.addFirst")} onPress={openForm} />}
 		</EmptyState>
 	);
-	const add = manages && (
-		<Button
-			variant="secondary"
-			icon="add"
-			title={t(wide ? "schedules.add" : "common.add")}
-			label={t("schedules.add")}
-			onPress={openForm}
-		/>
-	);
+	const add = manages && <AddButton title={t("schedules.add")} onPress={openForm} />;
 
 	return (
 		<Screen title={t("tabs.schedules")} subtitle={!wide && property.name} actions={add} width="page" scroll={false}>

@@ -95,7 +95,7 @@ const useStyles = makeStyles(({ colors, space }) => ({
 	},
 	property: { maxWidth: "35%", flexDirection: "row", alignItems: "center", gap: space.sm },
 	scroller: { flexGrow: 0, marginLeft: "auto" },
-	wideTab: { paddingHorizontal: space.lg },
+	wideTab: { paddingHorizontal: space.md },
 	phoneTab: { minHeight: 52, flexShrink: 1, flexDirection: "column", gap: 0, paddingHorizontal: 2 },
 	// As in the system's own tab bars, these do not grow with the text size: five French labels must fit 360 px.
 	phoneLabel: { fontSize: TYPE.tiny, lineHeight: 16 },

@@ -1,3 +1,4 @@
+export { AddButton } from "./AddButton";
 export { Badge } from "./Badge";
 export { Button, IconButton } from "./Button";
 export { Card, Detail, Section } from "./Card";
