@@ -8,6 +8,7 @@ export const resetPhone = () =>
 	Object.assign(phone, {
 		cameraAllowed: true,
 		failedShots: 0,
+		inExpoGo: false,
 		notificationsAllowed: true,
 		notifications: [],
 		photoSize: { width: 4000, height: 3000 },

@@ -27,6 +27,11 @@ jest.mock("expo-camera", () => jest.requireActual("./phone").modules.camera);
 jest.mock("expo-file-system", () => jest.requireActual("./phone").modules.fileSystem);
 jest.mock("expo-image-manipulator", () => jest.requireActual("./phone").modules.manipulator);
 jest.mock("expo-image-picker", () => jest.requireActual("./phone").modules.picker);
+// jest-expo poses as Expo Go. The tests play an installed app unless they say otherwise.
+jest.mock("expo/src/environment/ExpoGo", () => ({
+	...jest.requireActual("expo/src/environment/ExpoGo"),
+	isRunningInExpoGo: () => Boolean(jest.requireActual("./phone").phone.inExpoGo),
+}));
 jest.mock("expo-notifications", () => jest.requireActual("./phone").modules.notifications);
 jest.mock("expo-secure-store", () => jest.requireActual("./phone").modules.secureStore);
 

@@ -59,6 +59,14 @@ test("with notifications denied, a push is a toast and the list still works", as
 	expect(await screen.findByText(ALERT.body)).toBeTruthy();
 });
 
+test("Expo Go notifies on iOS, and on Android, where it cannot, shows a toast", async () => {
+	phone.inExpoGo = true;
+	await launch("/settings");
+	await receivePush();
+	expect(phone.notifications).toHaveLength(Platform.OS === "ios" ? 1 : 0);
+	expect(screen.queryAllByText(ALERT.title)).toHaveLength(Platform.OS === "ios" ? 0 : 1);
+});
+
 test("each user of a phone registers the same device token", async () => {
 	await launch("/settings");
 	await act(signOut);
