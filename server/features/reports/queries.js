@@ -64,15 +64,16 @@ async function openOrderFigures(tx, scope) {
 	};
 }
 
-/** Leaves out cancelled orders, and open ones that can still be done in time. */
-async function maintenanceFigures(tx, scope) {
+/**
+ * Leaves out cancelled orders, and open ones that can still be done in time. The outer bounds hold in every time zone
+ * and are constants: without them the planner cannot tell that the range is narrow, and reads every generated order.
+ */
+async function maintenanceFigures(tx, scope, { from, to }) {
 	const pm = await tx.one(sql`
 		select count(*) as due, count(*) filter (where completed_at <= due_at) as on_time
-		from ${scope} p, lateral (
-			select status, due_at, completed_at from work_orders
-			where property_id = p.id and pm_schedule_id is not null and due_at >= p.starts and due_at < p.ends offset 0
-		) o
-		where status = 'completed' or (status <> 'cancelled' and due_at < now())`);
+		from ${scope} p join work_orders o on o.property_id = p.id and due_at >= p.starts and due_at < p.ends
+		where pm_schedule_id is not null and due_at between ${addDays(from, -2)} and ${addDays(to, 3)}
+			and (status = 'completed' or (status <> 'cancelled' and due_at < now()))`);
 	return { pm };
 }
 
