@@ -12,7 +12,8 @@ const STEPS = 24;
 
 /**
  * Plays a random shift in `apps`, which share a disk, while a colleague moves the same rooms. Gives the changes that
- * the user was told were stored, and the ids of those that they saw refused and dismissed.
+ * the user was told were stored, a move with the room as it was `seen`, and the ids
+ * of those that they saw refused and dismissed.
  */
 export async function playShift({ apps, network, colleague, property, rooms, random, count }) {
 	const actions = [];
@@ -21,16 +22,16 @@ export async function playShift({ apps, network, colleague, property, rooms, ran
 	const somePhotos = () => Array.from({ length: random.pick([0, 0, 1, 2]) }, () => ({ id: randomUUID() }));
 
 	// A crash while a change is being stored leaves its form open, so that is no action yet.
-	const act = (app, change) =>
+	const act = (app, change, seen) =>
 		app.queue.add(change).then(
-			() => actions.push(change),
+			() => actions.push({ ...change, seen }),
 			() => {},
 		);
 
 	// Each change carries its own id as its text, by which it is found on the server.
 	function move(app, id) {
 		const room = random.pick(app.rooms());
-		return act(app, moveChange(id, room, { to: nextStatus(room), note: id }));
+		return act(app, moveChange(id, room, { to: nextStatus(room), note: id }), room);
 	}
 	function order(app, id) {
 		const room_id = random.chance(0.2) ? randomUUID() : random.pick(rooms).id;

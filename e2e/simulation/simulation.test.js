@@ -30,16 +30,16 @@ const copiesOf = ({ kind, id }) =>
 			: sql`select (select count(*)::int from photos where asset_id = a.id) as photos from assets a where name = ${id}`,
 	);
 
-async function checkMove({ id, body, after, shown }, refused, rooms) {
+async function checkMove({ id, seen }, refused, rooms) {
 	const events = await server.db.owner.rows(
-		sql`select note from room_status_events where room_id = ${shown.id} order by at`,
+		sql`select note from room_status_events where room_id = ${seen.id} order by at`,
 	);
 	const notes = events.map(({ note }) => note);
 	expect(notes.filter((note) => note === id)).toHaveLength(refused ? 0 : 1);
 	if (refused) return;
 	// It landed on the very state that the user saw, and not on a colleague's move with the same version.
-	expect(notes.indexOf(id)).toBe(body.version - rooms.find((room) => room.id === shown.id).version);
-	if (after) expect(notes[notes.indexOf(id) - 1]).toBe(after);
+	expect(notes.indexOf(id)).toBe(seen.version - rooms.find((room) => room.id === seen.id).version);
+	if (seen.lastMoveId) expect(notes[notes.indexOf(id) - 1]).toBe(seen.lastMoveId);
 }
 
 const seeds = Array.from({ length: RUNS }, (_, index) => index + 1);
