@@ -130,16 +130,26 @@ describe("with the stand-in reader, and camera access denied", () => {
 		await expect(app.field("Location")).toHaveValue("Roof");
 	});
 
-	test("a save whose reply is lost keeps the draft, and the retry makes one asset", async () => {
+	test("a save whose reply is lost makes one asset, with one photo", async () => {
 		const app = await openScanTab(server, browser);
 		await scanFromLibrary(app);
 		await app.fill({ Name: "Boiler" });
 		await app.loseNextReply("POST", "/assets");
 		await app.tap("Save");
-		await expect(app.text("The scan is kept on this device")).toBeVisible();
+		await expect.poll(app.savedAssets).toMatchObject([{ name: "Boiler", photo_ids: [expect.any(String)] }]);
+	});
 
-		await app.fill({ Name: "Boiler 2" });
+	test("a scan saved offline is pending in the list, and is sent with its photo on reconnecting", async () => {
+		const app = await openScanTab(server, browser);
+		await scanFromLibrary(app);
+		await app.fill({ Name: "Boiler" });
+		await app.setOffline(true);
 		await app.tap("Save");
-		await expect.poll(app.savedAssets).toMatchObject([{ name: "Boiler 2", photo_ids: [expect.any(String)] }]);
+		await expect(app.button("Boiler, Lochinvar · KBN285, H1234567, Pending")).toBeVisible();
+		await expect(app.text("Finish your scan")).toBeHidden();
+
+		await app.setOffline(false);
+		await expect(app.text("Pending")).toBeHidden();
+		await expect.poll(app.savedAssets).toMatchObject([{ name: "Boiler", photo_ids: [expect.any(String)] }]);
 	});
 });

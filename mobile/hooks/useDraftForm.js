@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import { useEffect } from "react";
-import { errorText } from "@/locales";
 import { toast } from "@/stores/overlays";
 import { editDraft, saveDraft, useScanDrafts } from "@/stores/scanDrafts";
 import { assetFormSchema } from "@/utils/assetForm";
+import { savedToast } from "@/utils/changeText";
 import { changedFields } from "@/utils/reading";
 import { useForm } from "./useForm";
 import { useT } from "./useT";
@@ -18,10 +18,9 @@ export function useDraftForm(propertyId, draft) {
 		schema: assetFormSchema,
 		defaults: draft.values,
 		async onSubmit(fields, { intent }) {
-			const { photoError } = await saveDraft(propertyId, fields);
+			const asset = await saveDraft(propertyId, fields);
 			if (intent !== "next") router.navigate("/equipment");
-			if (photoError) toast(t("scan.savedWithoutPhoto", { cause: errorText(t, photoError) }), "danger");
-			else toast(t("assets.saved"));
+			toast(...savedToast(t, asset, "assets.saved"));
 		},
 	});
 	const { watch, getValues, setValue, clearErrors } = form;

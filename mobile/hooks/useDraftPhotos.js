@@ -1,7 +1,10 @@
 import { useEffect, useRef, useState } from "react";
 import { dropPhoto } from "@/services/photoFiles";
 
-/** The kept photos of a form. They are deleted from the device when it closes, unless `handOver` was called. */
+/**
+ * The kept photos of a form. They are deleted from the device when it closes, unless `handOver` was called
+ * and `takeBack` was not.
+ */
 export function useDraftPhotos() {
 	const [photos, setPhotos] = useState([]);
 	const owned = useRef(new Set());
@@ -19,5 +22,6 @@ export function useDraftPhotos() {
 		},
 		remove: (photo) => setPhotos((before) => before.filter((other) => other !== photo)),
 		handOver: () => photos.forEach((photo) => owned.current.delete(photo)),
+		takeBack: () => photos.forEach((photo) => owned.current.add(photo)),
 	};
 }

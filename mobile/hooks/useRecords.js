@@ -2,6 +2,7 @@ import { useCallback, useMemo } from "react";
 import { errorText } from "@/locales";
 import { toast } from "@/stores/overlays";
 import { listKey } from "@/stores/recordStore";
+import { usePendingRecords } from "./usePending";
 import { useRefresh } from "./useRefresh";
 import { useT } from "./useT";
 
@@ -17,10 +18,12 @@ export function useRecordList(store, filters) {
 	const records = store.useStore((state) => state.records);
 	const { error, refresh } = useRefresh(useCallback(() => store.refreshList(query), [store, query]));
 
-	const items = useMemo(
-		() => (list ? list.ids.map((id) => records[id]) : store.select(Object.values(records), query)),
-		[list, records, store, query],
-	);
+	const pending = usePendingRecords(store.kind);
+
+	const items = useMemo(() => {
+		const saved = list ? list.ids.map((id) => records[id]) : store.select(Object.values(records), query);
+		return [...store.select(pending, query), ...saved];
+	}, [list, records, pending, store, query]);
 	const loadMore = () => store.loadMore(query).catch((failure) => toast(errorText(t, failure), "danger"));
 
 	return { items, loaded: Boolean(list), hasMore: Boolean(list?.cursor), error, refresh, loadMore };

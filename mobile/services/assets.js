@@ -8,7 +8,6 @@ const pathOf = (id) => `/assets/${encodeURIComponent(id)}`;
 export const assetService = {
 	list: (query) => request("GET", "/assets", { query }),
 	get: (id) => request("GET", pathOf(id)),
-	create: (body, key) => request("POST", "/assets", { body, key }),
 	update: (id, body) => request("PATCH", pathOf(id), { body }),
 	scan: async (photo, signal) =>
 		request("POST", "/assets/scan", { body: await photoForm(photo), signal, timeout: SCAN_TIMEOUT_MS }),

@@ -20,6 +20,9 @@ export const secrets = {
 
 export const onNetworkChange = (listener) => NetInfo.addEventListener(listener);
 
+/** Tells of each key that another browser tab stores or removes. A phone app has its storage to itself. */
+export const onStorageChange = () => () => {};
+
 /** Opens the app's page in the system settings. Resolves to false where there is no such page. */
 export const openSettings = () => Linking.openSettings().then(() => true);
 

@@ -11,6 +11,8 @@ function listen(events, listener) {
 
 export const onNetworkChange = (listener) => listen(["online", "offline"], listener);
 
+export const onStorageChange = (listener) => listen(["storage"], ({ key }) => key && listener(key));
+
 export const openSettings = async () => false;
 
 export const buzz = () => {};

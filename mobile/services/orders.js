@@ -5,7 +5,6 @@ const pathOf = (id) => `/work-orders/${encodeURIComponent(id)}`;
 export const orderService = {
 	list: (query) => request("GET", "/work-orders", { query }),
 	get: (id) => request("GET", pathOf(id)),
-	create: (body, key) => request("POST", "/work-orders", { body, key }),
 	update: (id, body) => request("PATCH", pathOf(id), { body }),
 	openTitles: async (roomId) => (await request("GET", `/rooms/${roomId}/open-orders`)).items,
 };

@@ -1,7 +1,4 @@
 import { photoPart } from "./photoFiles";
-import { request } from "./request";
-
-const UPLOAD_TIMEOUT_MS = 60_000;
 
 const REFUSALS = [
 	"empty_file",
@@ -23,7 +20,3 @@ export async function photoForm(photo, fields = {}) {
 	form.append("photo", await photoPart(photo));
 	return form;
 }
-
-/** Attaches a kept photo to a record, such as `{ asset_id }`. Sending it twice attaches it once. */
-export const uploadPhoto = async (photo, record) =>
-	request("POST", "/photos", { body: await photoForm(photo, record), key: photo.id, timeout: UPLOAD_TIMEOUT_MS });

@@ -10,5 +10,4 @@ export const roomService = {
 	createRange: (body, key) => request("POST", "/rooms/range", { body, key }),
 	update: (id, body) => request("PATCH", pathOf(id), { body }),
 	remove: (id) => request("DELETE", pathOf(id)),
-	move: (id, body, key) => request("POST", `${pathOf(id)}/transition`, { body, key }),
 };

@@ -6,6 +6,7 @@ const searchedTexts = (asset) => [asset.name, asset.manufacturer, asset.model, a
 
 export const assets = createRecordStore({
 	name: "assets",
+	kind: "asset",
 	service: assetService,
 	matches: (asset, { property_id, q }) =>
 		asset.property_id === property_id && (!q || hasWords(searchedTexts(asset), q)),
@@ -13,12 +14,3 @@ export const assets = createRecordStore({
 });
 
 export const updateAsset = async (id, fields) => assets.put(await assetService.update(id, fields));
-
-/**
- * Creates an asset at most once for `key`. If an earlier try was saved and only its reply was lost, the server answers
- * with that record, so a retry goes on to send whatever the user has changed since.
- */
-export async function createAsset({ property_id, scan_confidence, ...fields }, { key, retry }) {
-	const asset = await assetService.create({ property_id, scan_confidence, ...fields }, key);
-	return retry ? updateAsset(asset.id, fields) : assets.put(asset);
-}

@@ -1,7 +1,9 @@
 import { orderService } from "@/services/orders";
-import { changesTo } from "@/utils/orders";
-import { attachPhotos } from "./orderPhotos";
+import { assetNames } from "./assetNames";
+import { useStaff } from "./colleagues";
 import { orders } from "./orders";
+import { createRecord } from "./queueActions";
+import { useRoomStore } from "./rooms";
 
 /** Saves changes. An order that the user has handed to someone else is dropped when the stream or a refresh says so. */
 export async function updateOrder(id, changes) {
@@ -10,18 +12,13 @@ export async function updateOrder(id, changes) {
 	return orders.useStore.getState().records[id] ? orders.put(order) : order;
 }
 
-/**
- * Creates an order at most once for `key`, and then starts to send its kept photos, which cannot fail it.
- * If an earlier try was saved and only its reply was lost, a retry goes on to send what the user has changed since.
- */
-export async function createOrder(fields, photos, { key, retry }) {
-	let order = orders.put(await orderService.create(fields, key));
-	if (retry) {
-		const changes = changesTo(order, fields);
-		// That difference is the server's doing, not the user's.
-		if (order.priority_auto_raised && changes.priority !== "urgent") delete changes.priority;
-		if (Object.keys(changes).length > 0) order = await updateOrder(order.id, changes);
-	}
-	attachPhotos(order.id, photos);
-	return order;
-}
+/** The names that the server will add to a new order, from what the form's pickers have loaded. */
+const namesFor = ({ property_id, room_id, asset_id, assignee_id }) => ({
+	room_number: useRoomStore.getState().boards[property_id]?.find(({ id }) => id === room_id)?.number,
+	asset_name: assetNames.useStore.getState().records[asset_id]?.name,
+	assignee_name: useStaff.getState()[property_id]?.find(({ id }) => id === assignee_id)?.name,
+});
+
+/** Queues a new order. The options and the result are those of createRecord. */
+export const createOrder = (fields, options) =>
+	createRecord("order", fields, { ...options, shown: { status: "open", ...namesFor(fields) } });

@@ -6,6 +6,7 @@ import { createRecordStore } from "./recordStore";
 
 export const orders = createRecordStore({
 	name: "orders",
+	kind: "order",
 	service: orderService,
 	matches: matchesQuery,
 	compare: compareOrders,

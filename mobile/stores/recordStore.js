@@ -22,9 +22,10 @@ function worthKeeping({ records, lists }) {
  * A user's cache of one kind of record, with a paged list for each query. Screens read it through hooks/useRecords.
  *
  * `service` has `list(query)` and `get(id)`. `matches(record, query)` and `compare(a, b, query)` mirror the server's
- * filter and order, so that a saved record takes its place in every list without a call.
+ * filter and order, so that a saved record takes its place in every list without a call. `kind` is given for records
+ * that the queue creates, whose pending ones lead each list.
  */
-export function createRecordStore({ name, service, matches, compare }) {
+export function createRecordStore({ name, kind, service, matches, compare }) {
 	const useStore = createUserStore(name, { records: {}, lists: {} }, worthKeeping);
 
 	/** For each list being loaded, the changes made meanwhile, which its reply may be too old to show. */
@@ -114,5 +115,5 @@ export function createRecordStore({ name, service, matches, compare }) {
 		}
 	}
 
-	return { useStore, select, put, remove, refreshList, loadMore, refreshRecord };
+	return { kind, useStore, select, put, remove, refreshList, loadMore, refreshRecord };
 }

@@ -75,12 +75,12 @@ export function refreshRooms(propertyId) {
 }
 
 /** Reloads rooms that are in use, behind the user's back. If that fails, so will the screen's own reload, which says so. */
-async function catchUp(propertyId) {
+export async function catchUp(propertyId) {
 	if (boardOf(propertyId) || loads.has(loadKey(propertyId))) await refreshRooms(propertyId).catch(() => {});
 }
 
 /** Takes in a room from a reply or the stream. A new number needs a reload, for its place in the order. */
-async function putRoom(room) {
+export async function putRoom(room) {
 	const board = boardOf(room.property_id);
 	const known = board?.find(({ id }) => id === room.id);
 	if (newer(known, room) === known) return;
@@ -93,16 +93,6 @@ async function putRoom(room) {
 
 onStream("room", putRoom);
 onStream("rooms", ({ property_id }) => catchUp(property_id));
-
-/** Every change of status is sent from here. When it is refused for the room's state, the room is refreshed first. */
-export async function moveRoom(room, { to, note }, key) {
-	try {
-		await putRoom(await roomService.move(room.id, { to, note, version: room.version }, key));
-	} catch (error) {
-		if (["stale_version", "not_allowed", "not_found"].includes(error.code)) await catchUp(room.property_id);
-		throw error;
-	}
-}
 
 export const addRoom = async (fields, key) => putRoom(await roomService.create(fields, key));
 

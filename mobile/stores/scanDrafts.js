@@ -2,23 +2,26 @@ import { newId } from "@/utils/newId";
 import { translate } from "@/locales";
 import { assetService } from "@/services/assets";
 import { dropPhoto, keepPhoto } from "@/services/photoFiles";
-import { isRefusedPhoto, uploadPhoto } from "@/services/photos";
 import { toFormValues } from "@/utils/assetForm";
 import { changedFields, mergeReading } from "@/utils/reading";
-import { assets, createAsset } from "./assets";
+import { createRecord } from "./queueActions";
 import { createUserStore } from "./userStore";
 
 /**
  * The scan in progress in each property, by the property's id:
  *
- * - `key`: the save's Idempotency-Key; `tried` once a save has been sent
- * - `photo`: the kept photo, whose id is its upload's key
+ * - `key`: the id of its change in the queue; `queued` while the queue has it, and the form awaits the answer
+ * - `photo`: the kept photo
  * - `values`: the form; `touched` names the fields that the user has typed in or confirmed
  * - `status`: "reading", "read" or "failed", with the last `reading` and the `failure`
  * - `reviewing`: whether the form is open
  */
 export const useScanDrafts = createUserStore("scan-drafts", { drafts: {} }, ({ drafts }) => ({
-	drafts: Object.fromEntries(Object.entries(drafts).map(([id, draft]) => [id, afterRestart(draft)])),
+	drafts: Object.fromEntries(
+		Object.entries(drafts)
+			.filter(([, draft]) => !draft.queued)
+			.map(([id, draft]) => [id, afterRestart(draft)]),
+	),
 }));
 
 export const useScanDraft = (propertyId) => useScanDrafts((state) => state.drafts[propertyId]);
@@ -32,6 +35,9 @@ const draftOf = (propertyId) => useScanDrafts.getState().drafts[propertyId];
 
 const setDraft = (propertyId, draft) =>
 	useScanDrafts.setState(({ drafts }) => ({ drafts: { ...drafts, [propertyId]: draft } }));
+
+const removeDraft = (propertyId) =>
+	useScanDrafts.setState(({ drafts: { [propertyId]: _removed, ...drafts } }) => ({ drafts }));
 
 function patchDraft(propertyId, changes) {
 	const draft = draftOf(propertyId);
@@ -98,31 +104,25 @@ export async function discardDraft(propertyId) {
 	const draft = draftOf(propertyId);
 	if (!draft) return;
 	abortReading(draft);
-	useScanDrafts.setState(({ drafts: { [propertyId]: _discarded, ...drafts } }) => ({ drafts }));
+	removeDraft(propertyId);
 	await dropPhoto(draft.photo);
 }
 
-/**
- * Saves the asset, then its photo. The draft stays until both are safe, and any number of tries make one of each.
- * A file that the server can never accept does not hold the asset back: it comes back as `photoError`.
- */
+/** Hands the asset and its photo to the queue. If the server refuses it at once, the draft stays. */
 export async function saveDraft(propertyId, fields) {
 	if (draftOf(propertyId).status === "reading") stopReading(propertyId);
-	const { key, tried, photo, reading } = draftOf(propertyId);
-	patchDraft(propertyId, { tried: true });
-
-	const asset = await createAsset(
-		{ ...fields, property_id: propertyId, scan_confidence: reading?.confidence },
-		{ key, retry: tried },
-	);
-	let photoError;
+	const { key, photo, reading } = draftOf(propertyId);
+	const patchThisDraft = (changes) => draftOf(propertyId)?.key === key && patchDraft(propertyId, changes);
 	try {
-		const { id } = await uploadPhoto(photo, { asset_id: asset.id });
-		assets.put({ ...asset, photo_ids: [...new Set([...asset.photo_ids, id])] });
+		const asset = await createRecord(
+			"asset",
+			{ ...fields, property_id: propertyId, scan_confidence: reading?.confidence },
+			{ id: key, photos: [photo], onStored: () => patchThisDraft({ queued: true }) },
+		);
+		if (draftOf(propertyId)?.key === key) removeDraft(propertyId);
+		return asset;
 	} catch (error) {
-		if (!isRefusedPhoto(error)) throw error;
-		photoError = error;
+		patchThisDraft({ queued: false });
+		throw error;
 	}
-	await discardDraft(propertyId);
-	return { asset, photoError };
 }

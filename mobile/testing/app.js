@@ -31,8 +31,9 @@ export async function restart(initialUrl) {
 	await launch(initialUrl);
 }
 
+/** Presses the last such control, which is a dialog's own if one is open. */
 export async function tap(name, role = "button") {
-	fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+	fireEvent.press((await screen.findAllByRole(role, { name, disabled: false })).at(-1));
 	await pass();
 }
 

@@ -4,7 +4,7 @@
  */
 export const ADDRESS = "https://ops.example.com";
 
-export const PROPERTY = { id: "harbour", org_id: "group", name: "Harbour Inn" };
+export const PROPERTY = { id: "harbour", org_id: "group", name: "Harbour Inn", time_zone: "Europe/Paris" };
 
 export const READING = {
 	manufacturer: "Lochinvar",
@@ -43,12 +43,37 @@ function createOnce(records, key, fields) {
 	return records.find((record) => record.key === key);
 }
 
-const assetById = (id) => server.assets.find((asset) => asset.id === id);
+const byId = (records, id) => records.find((record) => record.id === id);
+const assetById = (id) => byId(server.assets, id);
+const listOf = (items) => ({ items, next_cursor: null });
+const emptyList = () => listOf([]);
 
-const withPhotos = (asset) => ({
-	...asset,
-	photo_ids: server.photos.filter((photo) => photo.asset_id === asset.id).map(({ id }) => id),
+const withPhotos = (record) => ({
+	...record,
+	photo_ids: server.photos.filter((photo) => photo.record_id === record.id).map(({ id }) => id),
 });
+
+const TRANSITIONS = [
+	{ from: "turning", to: "inspection", roles: ["manager", "housekeeper"] },
+	{ from: "inspection", to: "ready", roles: ["manager", "inspector"] },
+	{ from: "inspection", to: "turning", roles: ["inspector"], needs_note: true },
+];
+
+/** Gives the hotel a room, and returns it. */
+export function addRoom(number, fields) {
+	const status_changed_at = new Date().toISOString();
+	const known = { floor: 1, status: "turning", assigned_to: null, version: 1, revision: 1, status_changed_at };
+	server.rooms.push({ id: `id-${number}`, property_id: PROPERTY.id, number, ...known, ...fields });
+	return server.rooms.at(-1);
+}
+
+function moveRoom({ id, key, body }) {
+	const room = byId(server.rooms, id);
+	if (server.moves.some((move) => move.key === key)) return room;
+	if (body.version !== room.version) return refusal(409, "stale_version");
+	createOnce(server.moves, key, body);
+	return Object.assign(room, { status: body.to, version: room.version + 1, revision: room.revision + 1 });
+}
 
 const ROUTES = {
 	"GET /health": () => ({ app: "hotel-ops" }),
@@ -59,25 +84,32 @@ const ROUTES = {
 		id: token,
 		email: token,
 		name: "Sam",
-		members: [{ org_id: "group", organisation_name: "Harbour Group", role: server.role, push_enabled: true }],
+		members: [{ id: "me", org_id: "group", organisation_name: "Harbour Group", role: server.role, push_enabled: true }],
 	}),
-	"GET /properties": () => ({ items: [PROPERTY], next_cursor: null }),
-	"GET /rooms": () => ({ items: [], next_cursor: null }),
-	"GET /room-transitions": () => ({ items: [], next_cursor: null }),
+	"GET /properties": () => listOf([PROPERTY]),
 	"GET /alerts/unread": () => ({ count: 0 }),
 	"POST /device-tokens": () => ({}),
-	"GET /work-orders": () => ({ items: [], next_cursor: null }),
+	"GET /colleagues": emptyList,
+	"GET /rooms": () => listOf(server.rooms),
+	"GET /room-transitions": () => listOf(TRANSITIONS),
+	"GET /rooms/:id/events": emptyList,
+	"GET /rooms/:id/open-orders": emptyList,
+	"POST /rooms/:id/transition": moveRoom,
+	"GET /work-orders": () => listOf(server.orders.map(withPhotos)),
+	"POST /work-orders": ({ key, body }) =>
+		withPhotos(createOnce(server.orders, key, { status: "open", created_at: new Date().toISOString(), ...body })),
+	"GET /work-orders/:id": ({ id }) => withPhotos(byId(server.orders, id)),
+	"GET /work-orders/:id/comments": emptyList,
+	"GET /pm-schedules": emptyList,
+	"GET /assets/:id/readings": emptyList,
 	"POST /assets/scan": () => READING,
-	"GET /assets": ({ query }) => ({
-		items: server.assets.filter(({ serial }) => !query.serial || serial === query.serial).map(withPhotos),
-		next_cursor: null,
-	}),
+	"GET /assets": ({ query }) =>
+		listOf(server.assets.filter(({ serial }) => !query.serial || serial === query.serial).map(withPhotos)),
 	"POST /assets": ({ key, body }) => withPhotos(createOnce(server.assets, key, body)),
 	"GET /assets/:id": ({ id }) => withPhotos(assetById(id)),
 	"PATCH /assets/:id": ({ id, body }) => withPhotos(Object.assign(assetById(id), body)),
-	"GET /assets/:id/readings": () => ({ items: [], next_cursor: null }),
-	"GET /pm-schedules": () => ({ items: [], next_cursor: null }),
-	"POST /photos": ({ key, body }) => createOnce(server.photos, key, { asset_id: body.getAll("asset_id")[0] }),
+	"POST /photos": ({ key, body }) =>
+		createOnce(server.photos, key, { record_id: body.getAll("asset_id")[0] ?? body.getAll("work_order_id")[0] }),
 };
 
 async function answer(url, { method, headers, body, signal }) {
@@ -103,6 +135,7 @@ async function answer(url, { method, headers, body, signal }) {
 export const callsTo = (route) => server.calls.filter((call) => call.route === route);
 
 export function resetServer() {
-	Object.assign(server, { routes: { ...ROUTES }, calls: [], assets: [], photos: [], role: "technician", down: false });
+	Object.assign(server, { routes: { ...ROUTES }, calls: [], role: "technician", down: false });
+	Object.assign(server, { rooms: [], moves: [], orders: [], assets: [], photos: [] });
 	global.fetch = answer;
 }

@@ -15,7 +15,7 @@ describe("signing in", () => {
 		await launch();
 		await fillSignIn(" Sam@Example.com ");
 		await tap("Harbour Inn");
-		expect(screen).toHavePathname("/equipment");
+		expect(screen).toHavePathname("/tasks");
 		expect(JSON.parse(phone.keychain.get("session")).token).toBe("sam@example.com");
 	});
 
@@ -44,18 +44,21 @@ test("a draft survives a 401, and is never shown to the next user", async () => 
 	await signIn();
 	await launch("/scan");
 	await tap("Take photo");
-	server.routes["POST /assets"] = () => refusal(401, "not_signed_in");
-	await tap("Save");
+	server.routes["POST /assets/scan"] = () => refusal(401, "not_signed_in");
+	await tap("Retake");
+	await tap("Take photo");
 	expect(screen).toHavePathname("/sign-in");
 	expect(phone.keychain.size).toBe(0);
 
 	await fillSignIn("kim@example.com");
 	await tap("Harbour Inn");
+	await tap("Assets", "tab");
 	expect(screen.queryByText("Finish your scan")).toBeNull();
-	await tap("More", "tab");
+	await tap("Settings", "tab");
 	await tap("Sign out");
 
 	await fillSignIn("sam@example.com");
+	await tap("Assets", "tab");
 	await tap("Finish your scan");
 	expect(valueOf("Model")).toBe("KBN285");
 });
@@ -63,9 +66,9 @@ test("a draft survives a 401, and is never shown to the next user", async () => 
 test("offline, the app starts from its cache under the banner, which clears when the server is back", async () => {
 	server.assets.push({ id: "id-1", property_id: "harbour", name: "Pool pump" });
 	await signIn();
-	await launch();
+	await launch("/equipment");
 	server.down = true;
-	await restart();
+	await restart("/equipment");
 	expect(screen.getByText("Pool pump")).toBeOnTheScreen();
 	expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
 

@@ -1,14 +1,14 @@
 import { beforeEach, expect, test } from "@jest/globals";
-import { launch, screen, signIn, tap, type, valueOf } from "@/testing/app";
+import { launch, pass, screen, signIn, tap, type, valueOf } from "@/testing/app";
 import { callsTo, loseNextReply, refusal, server } from "@/testing/server";
 
 beforeEach(async () => {
 	server.assets.push({ id: "id-1", property_id: "harbour", name: "Pool pump", model: "P1", specs: { rpm: "2900" } });
 	await signIn();
-	await launch();
+	await launch("/equipment");
 });
 
-test("an asset added by hand is saved once, with the edits made between tries", async () => {
+test("an asset added by hand is saved once, though the reply is lost", async () => {
 	await tap("Add asset");
 	await tap("Save");
 	expect(screen.getByText("This is required")).toBeOnTheScreen();
@@ -20,11 +20,10 @@ test("an asset added by hand is saved once, with the edits made between tries", 
 	await type("Specification name", "Persons");
 	loseNextReply("POST /assets");
 	await tap("Save");
-	await type("Name", "Lift 2");
-	await tap("Save");
+	await pass(1000);
 
-	expect(screen.getByText("Lift 2")).toBeOnTheScreen();
-	expect(server.assets).toMatchObject([{ name: "Pool pump" }, { name: "Lift 2", specs: { Persons: "8" } }]);
+	expect(screen.getByRole("button", { name: "Lift" })).toBeOnTheScreen();
+	expect(server.assets).toMatchObject([{ name: "Pool pump" }, { name: "Lift", specs: { Persons: "8" } }]);
 });
 
 test("an edit sends only the fields that changed", async () => {

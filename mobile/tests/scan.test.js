@@ -111,13 +111,12 @@ describe("the draft", () => {
 		"makes one asset and one photo when the reply to %s is lost",
 		async (route) => {
 			await scan();
+			await type("Location", "Roof");
 			loseNextReply(route);
 			await tap("Save");
-			expect(screen.getByText(/The scan is kept on this device/)).toBeOnTheScreen();
-
-			await type("Location", "Roof");
-			await restart("/scan");
-			await tap("Save");
+			await restart("/equipment");
+			expect(screen.queryByText(/Finish your scan|Pending/)).toBeNull();
+			expect(callsTo(route)).toHaveLength(2);
 			expect(server.assets).toMatchObject([{ property_id: PROPERTY.id, location: "Roof" }]);
 			expect(server.photos).toHaveLength(1);
 		},
@@ -125,18 +124,29 @@ describe("the draft", () => {
 
 	test("survives a restart in the middle of a reading", async () => {
 		await scan(silence);
-		await restart();
+		await restart("/equipment");
 		await tap("Finish your scan");
 		server.routes[SCAN] = () => READING;
 		await tap("Try again");
 		expect(valueOf("Model")).toBe("KBN285");
 	});
 
+	test("stays, with its photo, when the server refuses it at once", async () => {
+		server.routes["POST /assets"] = () => refusal(403, "not_allowed");
+		await scan();
+		await tap("Save");
+		expect(screen.getByText("Not allowed")).toBeOnTheScreen();
+		await restart("/scan");
+		expect(valueOf("Model")).toBe("KBN285");
+		expect(phone.files.size).toBe(1);
+	});
+
 	test("is saved without a file that the server will never take", async () => {
 		server.routes["POST /photos"] = () => refusal(400, "image_damaged");
 		await scan();
 		await tap("Save");
-		expect(screen.getByText(/Saved without the photo. The image is damaged/)).toBeOnTheScreen();
+		expect(screen.getByText(/^Not saved: Photo of/)).toBeOnTheScreen();
+		expect(screen.getByText(/The image is damaged/)).toBeOnTheScreen();
 		expect(server.assets).toHaveLength(1);
 	});
 });

@@ -8,3 +8,8 @@ export function goHome() {
 	if (router.canDismiss()) router.dismissAll();
 	router.replace("/");
 }
+
+const RECORD_SCREENS = { order: "/orders", asset: "/equipment" };
+
+/** The screen of an order or an asset, saved or pending. */
+export const recordPath = (kind, { id, pending }) => `${pending ? "/unsent" : RECORD_SCREENS[kind]}/${id}`;

@@ -1,21 +1,27 @@
 import { router } from "expo-router";
 import { memo } from "react";
 import { View } from "react-native";
+import { PendingBadge } from "@/components/queue/PendingBadge";
 import { Card, Detail, Icon, Photo, Stack, Text } from "@/components/ui";
+import { useT } from "@/hooks/useT";
 import { makeStyles } from "@/hooks/useTheme";
+import { recordPath } from "@/utils/navigation";
 
 export const AssetCard = memo(function AssetCard({ asset }) {
+	const t = useT();
 	const styles = useStyles();
-	const [photoId] = asset.photo_ids;
+	const [photo] = asset.photo_ids;
 	const make = [asset.manufacturer, asset.model].filter(Boolean).join(" · ");
 	return (
 		<Card
-			label={[asset.name, make, asset.serial, asset.location].filter(Boolean).join(", ")}
-			onPress={() => router.push(`/equipment/${asset.id}`)}
+			label={[asset.name, make, asset.serial, asset.location, asset.pending && t("offline.pending")]
+				.filter(Boolean)
+				.join(", ")}
+			onPress={() => router.push(recordPath("asset", asset))}
 			style={styles.card}
 		>
-			{photoId ? (
-				<Photo photo={photoId} size="thumb" style={styles.thumb} />
+			{photo ? (
+				<Photo photo={photo} size="thumb" style={styles.thumb} />
 			) : (
 				<View style={styles.thumb}>
 					<Icon name="cube-outline" size={28} />
@@ -28,6 +34,7 @@ export const AssetCard = memo(function AssetCard({ asset }) {
 				<Detail icon="pricetag-outline">{make}</Detail>
 				<Detail icon="barcode-outline">{asset.serial}</Detail>
 				<Detail icon="location-outline">{asset.location}</Detail>
+				{asset.pending && <PendingBadge />}
 			</Stack>
 		</Card>
 	);

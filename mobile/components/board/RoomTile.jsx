@@ -16,14 +16,15 @@ export const RoomTile = memo(function RoomTile({ room }) {
 	const colour = useTheme().colors[STATUS_FILLS[room.status]];
 	const housekeeper = useStaffName(room.property_id, room.assigned_to);
 	const status = t(`rooms.statuses.${room.status}`);
-	const label = [t("rooms.one", room), status, room.failure_note && t("rooms.failed")];
+	const pending = room.pending && t("offline.pending");
+	const label = [t("rooms.one", room), status, room.failure_note && t("rooms.failed"), pending];
 
 	return (
 		<Tap
 			label={label.filter(Boolean).join(", ")}
 			accessibilityHint={housekeeper}
 			onPress={() => router.push(`/rooms/${room.id}`)}
-			style={[styles.tile, tinted(colour)]}
+			style={[styles.tile, tinted(colour), pending && { borderStyle: "dashed", borderColor: colour }]}
 		>
 			<Text variant={room.number.length > 4 ? "small" : "heading"} bold numberOfLines={1} style={styles.number}>
 				{room.number}
@@ -36,8 +37,8 @@ export const RoomTile = memo(function RoomTile({ room }) {
 				)}
 			</View>
 			<View>
-				<Text variant="tiny" tone="muted" numberOfLines={1} style={styles.light}>
-					{housekeeper ?? room.type}
+				<Text variant="tiny" tone={pending ? "warning" : "muted"} numberOfLines={1} style={!pending && styles.light}>
+					{pending || (housekeeper ?? room.type)}
 				</Text>
 				<Text variant="tiny" tone={tone} numberOfLines={1}>
 					{status}

@@ -1,4 +1,5 @@
-import { Button, ErrorNote, Skeleton, Text } from "@/components/ui";
+import { LoadFailure } from "@/components/queue/LoadFailure";
+import { Button, Skeleton, Text } from "@/components/ui";
 import { useT } from "@/hooks/useT";
 import { useOnline } from "@/stores/connection";
 
@@ -6,7 +7,7 @@ import { useOnline } from "@/stores/connection";
 export function ListEnd({ list, emptyText }) {
 	const t = useT();
 	const online = useOnline();
-	if (list.error && (online || !list.loaded)) return <ErrorNote error={list.error} onRetry={list.refresh} />;
+	if (list.error && (online || !list.loaded)) return <LoadFailure list={list} />;
 	if (list.hasMore) return <Button variant="quiet" title={t("orders.showMore")} onPress={list.loadMore} />;
 	if (list.items.length > 0) return null;
 	if (!list.loaded) return <Skeleton count={1} />;

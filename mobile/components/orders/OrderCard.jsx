@@ -1,10 +1,12 @@
 import { router } from "expo-router";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
+import { pendingBadge } from "@/components/queue/PendingBadge";
 import { Badge, Card, Detail, Row, Stack, Text } from "@/components/ui";
 import { useOrderProperty } from "@/hooks/useOrderProperty";
 import { useT } from "@/hooks/useT";
 import { formatMoment, isPast } from "@/utils/dates";
+import { recordPath } from "@/utils/navigation";
 import { ORDER_STATUS_TONES, placeOf, PRIORITY_TONES } from "@/utils/orders";
 
 function badgesOf(t, order) {
@@ -13,6 +15,7 @@ function badgesOf(t, order) {
 		{ label: t(`orders.statuses.${order.status}`), tone: ORDER_STATUS_TONES[order.status] },
 		!order.closed_at && isPast(order.due_at) && { label: t("orders.overdue"), tone: "danger" },
 		order.pm_schedule_id && { label: t("orders.preventive"), tone: "review" },
+		order.pending && pendingBadge(t),
 	].filter(Boolean);
 }
 
@@ -36,7 +39,7 @@ export const OrderCard = memo(function OrderCard({ order }) {
 		<Card
 			stripe={order.closed_at ? ORDER_STATUS_TONES[order.status] : PRIORITY_TONES[order.priority]}
 			label={[order.title, place, ...badgesOf(t, order).map(({ label }) => label)].filter(Boolean).join(", ")}
-			onPress={() => router.push(`/orders/${order.id}`)}
+			onPress={() => router.push(recordPath("order", order))}
 			style={styles.card}
 		>
 			<Stack gap="sm">

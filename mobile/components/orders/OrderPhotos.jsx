@@ -1,31 +1,24 @@
-import { useCallback } from "react";
-import { ErrorNote } from "@/components/ui";
-import { useRefresh } from "@/hooks/useRefresh";
+import { pendingBadge } from "@/components/queue/PendingBadge";
+import { useUploads } from "@/hooks/usePending";
 import { useT } from "@/hooks/useT";
-import { isRefusedPhoto } from "@/services/photos";
-import { attachPhotos, discardPhoto, sendPhotos, useUnsentPhotos } from "@/stores/orderPhotos";
+import { errorText } from "@/locales";
+import { toast } from "@/stores/overlays";
+import { attachPhoto, dismiss } from "@/stores/queueActions";
 import { PhotoStrip } from "./PhotoStrip";
 
-/** A saved order's photos, with those that are still on their way or have failed. */
+/** A saved order's photos, with those that are still in the queue. */
 export function OrderPhotos({ order }) {
 	const t = useT();
-	const unsent = useUnsentPhotos((state) => state.unsent).filter(({ orderId }) => orderId === order.id);
-	const { refresh: retry } = useRefresh(useCallback(() => sendPhotos(order.id), [order.id]));
-	const failure = unsent.find(({ error }) => error)?.error;
-
-	const sending = { label: t("orders.photos.sending"), tone: "info" };
+	const uploads = useUploads(order.id);
 	const notSent = { label: t("orders.photos.notSent"), tone: "danger" };
 	const photos = [
 		...order.photo_ids.map((photo) => ({ photo })),
-		...unsent.map(({ photo, error }) => ({ photo, badge: error ? notSent : sending })),
+		...uploads.map(({ photo, error }) => ({ photo, badge: error ? notSent : pendingBadge(t) })),
 	];
 
-	return (
-		<>
-			<PhotoStrip photos={photos} onAdd={(photo) => attachPhotos(order.id, [photo])} onRemove={discardPhoto} />
-			{failure && (
-				<ErrorNote error={failure} title={t("orders.photos.failed")} onRetry={!isRefusedPhoto(failure) && retry} />
-			)}
-		</>
-	);
+	const tell = (error) => toast(errorText(t, error), "danger");
+	const add = (photo) => attachPhoto(photo, "order", order).catch(tell);
+	const remove = (photo) => dismiss(uploads.find(({ id }) => id === photo.id)).catch(tell);
+
+	return <PhotoStrip photos={photos} onAdd={add} onRemove={remove} />;
 }

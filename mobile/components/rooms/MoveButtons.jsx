@@ -6,10 +6,14 @@ import { useForm } from "@/hooks/useForm";
 import { useT } from "@/hooks/useT";
 import { errorText } from "@/locales";
 import { toast } from "@/stores/overlays";
-import { moveRoom } from "@/stores/rooms";
-import { newId } from "@/utils/newId";
+import { moveRoom } from "@/stores/queueActions";
 
-const movedText = (t, room, to) => t("rooms.moved", { number: room.number, status: t(`rooms.statuses.${to}`) });
+/** Resolves as soon as the move shows. A refusal has its own note above the screen, and so no toast. */
+async function move(t, room, { to, note }) {
+	const { outcome } = await moveRoom(room, { to, note });
+	const moved = t("rooms.moved", { number: room.number, status: t(`rooms.statuses.${to}`) });
+	outcome.then(({ record, error }) => error || (record ? toast(moved) : toast(t("offline.queued"), "info")));
+}
 
 /** A button for each of `moves`, from useMoves. A move that needs a note asks for it first. */
 export function MoveButtons({ room, moves }) {
@@ -19,12 +23,7 @@ export function MoveButtons({ room, moves }) {
 
 	async function send(to) {
 		setSending(to);
-		try {
-			await moveRoom(room, { to }, newId());
-			toast(movedText(t, room, to));
-		} catch (error) {
-			toast(errorText(t, error), "danger");
-		}
+		await move(t, room, { to }).catch((error) => toast(errorText(t, error), "danger"));
 		setSending(null);
 	}
 
@@ -54,13 +53,8 @@ function FailDialog({ room, to, onClose }) {
 	const { control, submit, busy, dirty, error } = useForm({
 		schema: failureSchema,
 		defaults: { note: "" },
-		async onSubmit({ note }, { key }) {
-			await moveRoom(room, { to, note }, key).catch((failure) => {
-				// The refreshed room has left Inspection, and has taken this dialog with it.
-				if (failure.code === "stale_version") toast(errorText(t, failure), "danger");
-				throw failure;
-			});
-			toast(movedText(t, room, to));
+		async onSubmit({ note }) {
+			await move(t, room, { to, note });
 			onClose();
 		},
 	});

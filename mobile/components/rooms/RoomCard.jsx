@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
+import { PendingBadge } from "@/components/queue/PendingBadge";
 import { Badge, Card, Detail, Icon, Note, Row, Stack, Tap, Text } from "@/components/ui";
 import { STATUS_TONES } from "@/constants/rooms";
 import { useMoves } from "@/hooks/useMoves";
@@ -21,14 +22,18 @@ export const RoomCard = memo(function RoomCard({ room }) {
 	const status = t(`rooms.statuses.${room.status}`);
 	return (
 		<Card role="group" aria-label={title} stripe={STATUS_TONES[room.status]} style={styles.card}>
-			<Tap label={`${title}, ${status}`} onPress={() => router.push(`/rooms/${room.id}`)}>
+			<Tap
+				label={[title, status, room.pending && t("offline.pending")].filter(Boolean).join(", ")}
+				onPress={() => router.push(`/rooms/${room.id}`)}
+			>
 				<Stack gap="xs">
 					<Row>
 						<Row wrap grow>
 							<Text variant="large">{title}</Text>
-							<Stack>
+							<Row wrap gap="xs">
 								<Badge label={status} tone={STATUS_TONES[room.status]} />
-							</Stack>
+								{room.pending && <PendingBadge />}
+							</Row>
 						</Row>
 						<Icon name="chevron-forward" size={18} />
 					</Row>

@@ -1,18 +1,17 @@
-import { Button, Card, ErrorNote, Icon, Row, Section, Skeleton, Stack, Text } from "@/components/ui";
+import { LoadFailure } from "@/components/queue/LoadFailure";
+import { Button, Card, Icon, Row, Section, Skeleton, Stack, Text } from "@/components/ui";
 import { STATUS_TONES } from "@/constants/rooms";
 import { useRecordList } from "@/hooks/useRecords";
 import { useT } from "@/hooks/useT";
-import { useOnline } from "@/stores/connection";
 import { roomEvents } from "@/stores/rooms";
 import { formatMoment } from "@/utils/dates";
 
 export function RoomHistory({ room, timeZone }) {
 	const t = useT();
-	const online = useOnline();
 	const list = useRecordList(roomEvents, { room_id: room.id });
 	return (
 		<Section title={t("rooms.history")}>
-			{(online || !list.loaded) && <ErrorNote error={list.error} onRetry={list.refresh} />}
+			<LoadFailure list={list} />
 			{!list.loaded && !list.error && <Skeleton count={1} />}
 			{list.loaded && (
 				<Card>

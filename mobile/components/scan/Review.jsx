@@ -79,8 +79,8 @@ export function Review({ propertyId, draft, onRetake }) {
 				>
 					<ReadingOutcome propertyId={propertyId} draft={draft} onRetake={onRetake} />
 					<ReviewContext value={{ draft, choose: (field, value) => editDraft(propertyId, { [field]: value }, field) }}>
-						{/* After a try at saving, the asset with this serial number may be this very one. */}
-						<AssetFields control={control} propertyId={draft.tried ? null : propertyId} LabelField={LabelField} />
+						{/* Once it is on its way, the asset with this serial number may be this very one. */}
+						<AssetFields control={control} propertyId={draft.queued ? null : propertyId} LabelField={LabelField} />
 					</ReviewContext>
 				</ScrollView>
 			</View>

@@ -5,15 +5,17 @@ import { Button, ErrorNote, Screen } from "@/components/ui";
 import { useForm } from "@/hooks/useForm";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useT } from "@/hooks/useT";
-import { createAsset, updateAsset } from "@/stores/assets";
+import { updateAsset } from "@/stores/assets";
 import { toast } from "@/stores/overlays";
+import { createRecord } from "@/stores/queueActions";
 import { assetFormSchema, toFormValues } from "@/utils/assetForm";
+import { savedToast } from "@/utils/changeText";
 import { goBack } from "@/utils/navigation";
 import { changedFields } from "@/utils/reading";
 
 export function NewAssetScreen({ property }) {
 	const t = useT();
-	const save = (fields, attempt) => createAsset({ ...fields, property_id: property.id }, attempt);
+	const save = (fields) => createRecord("asset", { ...fields, property_id: property.id });
 	return <AssetForm title={t("assets.new")} asset={{ property_id: property.id }} back="/equipment" save={save} />;
 }
 
@@ -42,8 +44,7 @@ function AssetForm({ title, asset, back, save }) {
 		schema: assetFormSchema,
 		defaults,
 		async onSubmit(fields, attempt) {
-			await save(fields, attempt);
-			toast(t("assets.saved"));
+			toast(...savedToast(t, await save(fields, attempt), "assets.saved"));
 			leave(() => goBack(back));
 		},
 	});

@@ -11,7 +11,8 @@ import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useT } from "@/hooks/useT";
 import { createOrder, updateOrder } from "@/stores/orderActions";
 import { toast } from "@/stores/overlays";
-import { goBack } from "@/utils/navigation";
+import { savedToast } from "@/utils/changeText";
+import { goBack, recordPath } from "@/utils/navigation";
 import { changesTo, toOrderForm } from "@/utils/orders";
 
 export function NewOrderScreen({ property }) {
@@ -19,10 +20,16 @@ export function NewOrderScreen({ property }) {
 	const { room_id, asset_id, asset_name } = useLocalSearchParams();
 	const draft = useDraftPhotos();
 
-	async function save(fields, attempt) {
-		const order = await createOrder({ ...fields, property_id: property.id }, draft.photos, attempt);
-		draft.handOver();
-		return order;
+	async function save(fields) {
+		try {
+			return await createOrder(
+				{ ...fields, property_id: property.id },
+				{ photos: draft.photos, onStored: draft.handOver },
+			);
+		} catch (error) {
+			draft.takeBack();
+			throw error;
+		}
 	}
 
 	return (
@@ -32,7 +39,7 @@ export function NewOrderScreen({ property }) {
 			back="/orders"
 			draft={draft}
 			save={save}
-			onSaved={({ id }) => router.replace(`/orders/${id}`)}
+			onSaved={(order) => router.replace(recordPath("order", order))}
 		/>
 	);
 }
@@ -63,9 +70,9 @@ function OrderForm({ title, order, back, draft, save, onSaved }) {
 	const { control, submit, busy, dirty, error } = useForm({
 		schema: orderFields,
 		defaults: toOrderForm(order),
-		async onSubmit(fields, attempt) {
-			const saved = await save(fields, attempt);
-			toast(t("orders.saved"));
+		async onSubmit(fields) {
+			const saved = await save(fields);
+			toast(...savedToast(t, saved, "orders.saved"));
 			leave(() => onSaved(saved));
 		},
 	});

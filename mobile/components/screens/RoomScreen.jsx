@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { RoomOrders } from "@/components/orders/RoomOrders";
+import { PendingBadge } from "@/components/queue/PendingBadge";
 import { HousekeeperRow } from "@/components/rooms/HousekeeperRow";
 import { MoveButtons } from "@/components/rooms/MoveButtons";
 import { RoomHistory } from "@/components/rooms/RoomHistory";
@@ -35,12 +36,13 @@ function RoomDetail({ room, timeZone }) {
 					tone={tone}
 					title={t(`rooms.statuses.${room.status}`)}
 					subtitle={t("rooms.since", { time: formatMoment(t, room.status_changed_at, timeZone) })}
+					trailing={room.pending && <PendingBadge />}
 				/>
 				<HousekeeperRow room={room} />
 			</Card>
 			<RoomOrders room={room} />
-			{/* The key reloads the history with each move. */}
-			<RoomHistory key={room.version} room={room} timeZone={timeZone} />
+			{/* The key reloads the history with each move, once it is saved. */}
+			<RoomHistory key={room.revision} room={room} timeZone={timeZone} />
 		</Screen>
 	);
 }

@@ -3,12 +3,14 @@ import { useT } from "@/hooks/useT";
 import { signOut } from "@/services/session";
 import { chooseProperty } from "@/stores/account";
 import { confirm } from "@/stores/overlays";
+import { useChanges } from "@/stores/queue";
 import { useScanDrafts } from "@/stores/scanDrafts";
 
 /** Signs out, after a warning if there is work that the server does not have yet. */
 export function SignOutButton() {
 	const t = useT();
-	const unsent = useScanDrafts((state) => Object.keys(state.drafts).length > 0);
+	const hasDrafts = useScanDrafts((state) => Object.keys(state.drafts).length > 0);
+	const unsent = useChanges().length > 0 || hasDrafts;
 
 	async function leave() {
 		const warning = {

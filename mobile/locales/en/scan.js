@@ -45,7 +45,6 @@ export default {
 		use: "Use %{value}",
 		saveAndNext: "Save and scan next",
 		saveFailed: "Couldn't save. The scan is kept on this device.",
-		savedWithoutPhoto: "Saved without the photo. %{cause}.",
 		discard: "Discard scan",
 		discardTitle: "Discard this scan?",
 		discardMessage: "The photo and what you typed will be deleted from this device.",

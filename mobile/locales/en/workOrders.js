@@ -90,9 +90,7 @@ export default {
 			take: "Take photo",
 			choose: "Add photo",
 			remove: "Remove photo %{number}",
-			sending: "Sending",
 			notSent: "Not sent",
-			failed: "The work order is saved, but a photo was not sent",
 		},
 		comments: {
 			title: "Comments",

@@ -45,7 +45,6 @@ export default {
 		use: "Usar %{value}",
 		saveAndNext: "Guardar y escanear otra",
 		saveFailed: "No se pudo guardar. El escaneo se conserva aquí.",
-		savedWithoutPhoto: "Guardado sin la foto. %{cause}.",
 		discard: "Descartar escaneo",
 		discardTitle: "¿Descartar este escaneo?",
 		discardMessage: "La foto y lo que escribiste se borrarán de este dispositivo.",

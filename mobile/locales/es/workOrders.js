@@ -90,9 +90,7 @@ export default {
 			take: "Hacer foto",
 			choose: "Añadir foto",
 			remove: "Quitar la foto %{number}",
-			sending: "Enviando",
 			notSent: "Sin enviar",
-			failed: "La orden está guardada, pero una foto no se envió",
 		},
 		comments: {
 			title: "Comentarios",

@@ -45,7 +45,6 @@ export default {
 		use: "Utiliser %{value}",
 		saveAndNext: "Enregistrer et scanner",
 		saveFailed: "Échec de l’enregistrement. Le scan est conservé.",
-		savedWithoutPhoto: "Enregistré sans la photo. %{cause}.",
 		discard: "Abandonner le scan",
 		discardTitle: "Abandonner ce scan ?",
 		discardMessage: "La photo et votre saisie seront supprimées de cet appareil.",

@@ -90,9 +90,7 @@ export default {
 			take: "Photographier",
 			choose: "Ajouter une photo",
 			remove: "Retirer la photo %{number}",
-			sending: "Envoi",
 			notSent: "Non envoyée",
-			failed: "L’intervention est enregistrée, mais une photo n’a pas été envoyée",
 		},
 		comments: {
 			title: "Commentaires",
