@@ -60,7 +60,7 @@ test("check 3, Failed inspection: Fail needs a note, which the housekeeper then 
 	await app.fill({ Note: "mirror smudged" });
 	await app.tap("Fail");
 	await expect(app.text("Nothing to inspect")).toBeVisible();
-	expect(await statusOf(room)).toBe("turning");
+	await expect.poll(() => statusOf(room)).toBe("turning");
 	await expect((await browser.openAs(housekeeper, property)).text("mirror smudged")).toBeVisible();
 });
 

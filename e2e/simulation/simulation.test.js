@@ -11,7 +11,7 @@ import { startApp } from "./device.js";
 import { createNetwork } from "./network.js";
 import { playShift } from "./shift.js";
 
-const RUNS = import.meta.env.MODE === "long" ? 1000 : 50;
+const RUNS = Number(process.env.SIMULATION_RUNS ?? 50);
 
 const server = useServer();
 const realFetch = fetch;

@@ -6,7 +6,6 @@ import { Platform } from "react-native";
 import { launch, screen, signIn, tap, type } from "@/testing/app";
 import { callsTo, PROPERTY, refusal, server } from "@/testing/server";
 
-jest.mock("@react-native-community/datetimepicker", () => ({ __esModule: true, default: () => null }));
 jest.mock("expo-image-picker", () => ({
 	requestCameraPermissionsAsync: async () => ({ granted: false }),
 	launchImageLibraryAsync: require("@jest/globals").jest.fn(async () => ({ assets: null })),
