@@ -1,6 +1,7 @@
 /** Sizes past which the app and the server both refuse. */
 export const LIMITS = {
 	uploadBytes: 20 * 1024 * 1024,
+	uploadBytesAtOnce: 256 * 1024 * 1024,
 	imagePixels: 100_000_000,
 	jsonBytes: 256 * 1024,
 	scansWaiting: 20,

@@ -81,6 +81,11 @@ export async function integrationRoutes(app, { engine }) {
 		return engine.tryCredentials(request.body);
 	}
 
+	async function tryNewCredentials(request) {
+		const { property_id, provider } = await request.read((tx) => loadIntegration(tx, request.params.id));
+		return engine.tryCredentials({ property_id, provider, credentials: parseCredentials(provider, request.body) });
+	}
+
 	const one = { params: idParams, response: { 200: Integration } };
 	const pagesOf = (Item) => ({ params: idParams, querystring: pageQuery, response: { 200: listOf(Item) } });
 
@@ -107,12 +112,12 @@ export async function integrationRoutes(app, { engine }) {
 			body: newIntegrationSchema,
 			response: { 201: Integration },
 		},
-		async handler(request, reply) {
+		handler(request, reply) {
 			const { property_id, provider } = request.body;
-			const { hotel, sealed } = await tryCredentials(request);
+			const save = (tx, { hotel, sealed }) =>
+				insertRow(tx, "integrations", { property_id, provider, hotel_code: hotel, credentials: sealed });
 			reply.code(201);
-			const row = { property_id, provider, hotel_code: hotel, credentials: sealed };
-			return request.write((tx) => insertRow(tx, "integrations", row), load);
+			return request.writeAfter(() => tryCredentials(request), save, load);
 		},
 	});
 
@@ -127,11 +132,12 @@ export async function integrationRoutes(app, { engine }) {
 			body: z.object({ credentials: z.looseObject({}, PRESENT) }),
 			...one,
 		},
-		async handler(request) {
-			const { property_id, provider } = await request.read((tx) => loadIntegration(tx, request.params.id));
-			const credentials = parseCredentials(provider, request.body);
-			const { hotel, sealed } = await engine.tryCredentials({ property_id, provider, credentials });
-			return act(request, sql`select replace_credentials(${request.params.id}, ${sealed}, ${hotel})`);
+		handler(request) {
+			async function save(tx, { hotel, sealed }) {
+				await tx.query(sql`select replace_credentials(${request.params.id}, ${sealed}, ${hotel})`);
+				return request.params.id;
+			}
+			return request.writeAfter(() => tryNewCredentials(request), save, load);
 		},
 	});
 

@@ -41,10 +41,10 @@ export async function photoRoutes(app) {
 			{ work_order_id: id.optional(), asset_id: id.optional() },
 			{ summary: "Attach a photo to a record", response: { 201: Photo } },
 		),
-		async handler(request, reply) {
-			const jpeg = await shrinkToJpeg(request.body.photo, LIMITS.photoEdge);
+		handler(request, reply) {
+			const shrink = () => shrinkToJpeg(request.body.photo, LIMITS.photoEdge);
 			reply.code(201);
-			return request.write((tx) => addPhoto(tx, request.body, jpeg), loadPhoto);
+			return request.writeAfter(shrink, (tx, jpeg) => addPhoto(tx, request.body, jpeg), loadPhoto);
 		},
 	});
 

@@ -1,3 +1,4 @@
+import { STATUS_CODES } from "node:http";
 import { describeIssue } from "../../../rules/fields.js";
 import { AppError, invalidInput } from "../errors.js";
 
@@ -23,4 +24,21 @@ export function sendError(error, request, reply) {
 	// Neither the address nor a database error's detail is logged: they can hold tokens and users' data.
 	if (statusCode >= 500) request.log.error({ route: request.routeOptions?.url, stack: error.stack }, error.message);
 	return reply.code(statusCode).send({ code, message, ...details });
+}
+
+/** The same for a request that Node could not read as HTTP, such as one with oversized headers. */
+export function sendClientError(error, socket) {
+	const { statusCode, code, message } = new AppError("invalid_input", {
+		message: `The request cannot be read: ${error.message}`,
+	});
+	const body = JSON.stringify({ code, message });
+	const head = [
+		`HTTP/1.1 ${statusCode} ${STATUS_CODES[statusCode]}`,
+		"Connection: close",
+		"Content-Type: application/json",
+		`Content-Length: ${Buffer.byteLength(body)}`,
+	];
+	// Only the parser's errors are answered. After a time-out, a 400 would make the app give up on a good change.
+	if (socket.writable && error.code?.startsWith("HPE_")) socket.write(`${head.join("\r\n")}\r\n\r\n${body}`);
+	socket.destroy();
 }

@@ -9,7 +9,7 @@ import { z } from "zod";
 import { LIMITS } from "../../../rules/limits.js";
 import { AppError } from "../errors.js";
 import { VERSION } from "../version.js";
-import { sendError, validatorCompiler } from "./errors.js";
+import { sendClientError, sendError, validatorCompiler } from "./errors.js";
 import { addTransactions } from "./transactions.js";
 import { webApp } from "./web-app.js";
 
@@ -42,6 +42,7 @@ export async function createHttpServer(config) {
 		requestTimeout: 300_000,
 		trustProxy: config.trustProxy,
 		frameworkErrors: sendError,
+		clientErrorHandler: sendClientError,
 	});
 	app.setValidatorCompiler(validatorCompiler);
 	app.setSerializerCompiler(serializerCompiler);
