@@ -39,3 +39,6 @@ export const optionalText = (max) =>
 export const id = z.guid(PRESENT);
 
 export const oneOf = (values) => z.enum(values, PRESENT);
+
+/** A time with its offset, so that it means the same in every zone. A year far from ours is a slip of the finger. */
+export const instant = z.iso.datetime({ ...PRESENT, offset: true }).regex(/^(19|2\d)/, "invalid");

@@ -1,6 +1,5 @@
 import { z } from "zod";
-import { id, oneOf, PRESENT, requiredText } from "./fields.js";
-import { instant } from "./work-orders.js";
+import { id, instant, oneOf, PRESENT, requiredText } from "./fields.js";
 
 export const TRIGGERS = ["calendar", "hours"];
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { PRESENT } from "./fields.js";
 
-export const MAX_REPORT_DAYS = 366;
+const MAX_REPORT_DAYS = 366;
 export const DEFAULT_REPORT_DAYS = 30;
 
 /** Open orders are counted in these bands, each of which starts at an age in days. */

@@ -42,7 +42,7 @@ export function expandRange(from, to) {
 }
 
 /** A typed range as `{ from, to }`. It is parted at its middle hyphen or dash, so `A-1 – A-9` works too. */
-export function splitRange(typed) {
+function splitRange(typed) {
 	const dashes = [...typed.matchAll(/[-\u2010-\u2015\u2212]/g)];
 	if (dashes.length % 2 === 0) return { from: typed.trim(), to: "" };
 	const { index } = dashes[(dashes.length - 1) / 2];

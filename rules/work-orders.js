@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { id, oneOf, optionalText, PRESENT, requiredText, text } from "./fields.js";
+import { id, instant, oneOf, optionalText, requiredText, text } from "./fields.js";
 import { LIMITS } from "./limits.js";
 
 export const PRIORITIES = ["low", "medium", "high", "urgent"];
@@ -7,9 +7,6 @@ export const ORDER_STATUSES = ["open", "in_progress", "on_hold", "completed", "c
 
 /** A priority's place in a list, most pressing first. The column `urgency` holds the same. */
 export const urgencyOf = (priority) => PRIORITIES.length - 1 - PRIORITIES.indexOf(priority);
-
-/** A time with its offset, so that it means the same in every zone. A year far from ours is a slip of the finger. */
-export const instant = z.iso.datetime({ ...PRESENT, offset: true }).regex(/^(19|2\d)/, "invalid");
 
 /** The fields of the form. */
 export const orderFields = z.object({

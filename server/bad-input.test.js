@@ -66,7 +66,8 @@ function trialsOf(route, operation, realIds) {
 	];
 }
 
-const isClearRefusal = ({ status, body }) => status < 500 && ERRORS[body?.code]?.[0] === status && body.message?.length > 0;
+const isClearRefusal = ({ status, body }) =>
+	status < 500 && ERRORS[body?.code]?.[0] === status && body.message?.length > 0;
 
 test.each(Object.keys(SAMPLE_CALLS))("%s", async (route) => {
 	const hotel = await sampleHotel(server, mock);

@@ -1,8 +1,8 @@
 /** A PM schedule as its form holds it, where intervals are text. */
+import { instant } from "@rules/fields";
 import { z } from "zod";
 import { intervalDays, intervalHours, newScheduleSchema } from "@rules/maintenance";
 import { typedNumber } from "@rules/numbers";
-import { instant } from "@rules/work-orders";
 
 /** Checks the fields of the chosen trigger, and leaves out whatever was typed for the other. */
 export function scheduleFormSchema(language) {

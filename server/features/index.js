@@ -8,7 +8,7 @@ import { maintenance } from "./maintenance/index.js";
 import { photoRoutes } from "./photos/routes.js";
 import { propertyRoutes } from "./properties/routes.js";
 import { reports } from "./reports/index.js";
-import { rooms } from "./rooms/index.js";
+import { roomRoutes } from "./rooms/routes.js";
 import { scanRoutes } from "./scans/routes.js";
 import { stream } from "./stream/index.js";
 import { team } from "./team/index.js";
@@ -22,7 +22,7 @@ const AREAS = [
 	photoRoutes,
 	scanRoutes,
 	team,
-	rooms,
+	roomRoutes,
 	stream,
 	workOrders,
 	maintenance,

@@ -62,10 +62,14 @@ async function signInByLink(tx, { token, ...newcomer }) {
 export async function magicLinkRoutes(app) {
 	app.post("/auth/magic-link", {
 		config: BY_ADDRESS,
-		schema: { ...PUBLIC, summary: "E-mail a link that signs in or up", body: linkRequestSchema },
-		async handler({ body }, reply) {
+		schema: {
+			...PUBLIC,
+			summary: "E-mail a link that signs in or up",
+			body: linkRequestSchema,
+			response: { 202: z.object({}) },
+		},
+		async handler({ body }) {
 			await sendLink(app, body);
-			reply.code(202);
 			return {};
 		},
 	});

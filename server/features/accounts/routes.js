@@ -12,7 +12,7 @@ import {
 import { id } from "../../../rules/fields.js";
 import { insertRow } from "../../platform/database/statements.js";
 import { PUBLIC } from "../../platform/http/index.js";
-import { timestamp } from "../../platform/http/schemas.js";
+import { NO_CONTENT, timestamp } from "../../platform/http/schemas.js";
 import { clearAttempts } from "./attempts.js";
 import { magicLinkRoutes } from "./magic-links.js";
 import { changePassword, hashPassword, signInByPassword } from "./passwords.js";
@@ -58,9 +58,8 @@ export async function accountRoutes(app) {
 			body: signUpSchema,
 			response: { 201: Token },
 		},
-		async handler({ body }, reply) {
+		async handler({ body }) {
 			const passwordHash = await hashPassword(body.password);
-			reply.code(201);
 			return db.asOwner(async (tx) => {
 				const userId = await insertRow(tx, "users", {
 					email: body.email,
@@ -80,10 +79,9 @@ export async function accountRoutes(app) {
 	});
 
 	app.post("/auth/logout", {
-		schema: { summary: "End this sign-in" },
-		async handler(request, reply) {
+		schema: { summary: "End this sign-in", response: NO_CONTENT },
+		async handler(request) {
 			await endSignIn(db.owner, request.signInId);
-			reply.code(204);
 		},
 	});
 
@@ -102,10 +100,14 @@ export async function accountRoutes(app) {
 	});
 
 	app.put("/me/password", {
-		schema: { summary: "Set a new password, and end one's other sign-ins", body: passwordChangeSchema },
-		async handler(request, reply) {
-			await changePassword(db, request, request.body);
-			reply.code(204);
+		schema: {
+			summary: "Set a new password, and end one's other sign-ins",
+			body: passwordChangeSchema,
+			response: NO_CONTENT,
+		},
+		async handler(request) {
+			const change = () => changePassword(db, request, request.body);
+			await request.writeAfter(change, () => request.userId);
 		},
 	});
 
@@ -125,9 +127,6 @@ export async function accountRoutes(app) {
 			body: organisationSchema,
 			response: { 201: Organisation },
 		},
-		handler(request, reply) {
-			reply.code(201);
-			return request.write((tx) => foundOrganisation(tx, request.userId, request.body), loadOrganisation);
-		},
+		handler: (request) => request.write((tx) => foundOrganisation(tx, request.userId, request.body), loadOrganisation),
 	});
 }

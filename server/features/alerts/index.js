@@ -13,7 +13,7 @@ export async function pruneAlerts({ owner }) {
 	await owner.query(sql`delete from sms_messages where created_at < ${cutOff}`);
 }
 
-/** Triggers write the alerts (migrations/062). This serves them, and sends those that go by push or SMS. */
+/** Triggers write the alerts (see the alert-triggers migration). This serves them, and sends those that go by push or SMS. */
 export async function alerts(app) {
 	const { db, jobs, log } = app;
 

@@ -44,10 +44,7 @@ export async function ruleRoutes(app) {
 
 	app.post("/notification-rules", {
 		schema: { summary: "Set the rule for an event, in place of the last", body: ruleSchema, response: { 201: Rule } },
-		handler(request, reply) {
-			reply.code(201);
-			return request.write((tx) => replaceRule(tx, request.body), loadRule);
-		},
+		handler: (request) => request.write((tx) => replaceRule(tx, request.body), loadRule),
 	});
 
 	app.patch("/notification-rules/:id", {

@@ -35,10 +35,7 @@ export async function assetRoutes(app) {
 
 	app.post("/assets", {
 		schema: { summary: "Add an asset", body: newAssetSchema, response: { 201: Asset } },
-		handler(request, reply) {
-			reply.code(201);
-			return request.write((tx) => createAsset(tx, request.body), loadAsset);
-		},
+		handler: (request) => request.write((tx) => createAsset(tx, request.body), loadAsset),
 	});
 
 	app.get("/assets/:id", {

@@ -19,7 +19,7 @@ const ROOM_NUMBER = sql`(select number from rooms where rooms.id = room_id) as r
 
 export const requireAdmin = (tx, propertyId) => requireRole(tx, propertyId, ["admin"]);
 
-export const requireIntegration = (tx, id) => tx.query(sql`select require_integration(${id})`);
+const requireIntegration = (tx, id) => tx.query(sql`select require_integration(${id})`);
 
 export async function loadIntegration(tx, id) {
 	await requireIntegration(tx, id);

@@ -1,12 +1,12 @@
 import sql from "sql-template-tag";
 import { z } from "zod";
-import { describeIssue, id, PRESENT } from "../../../rules/fields.js";
+import { id, PRESENT } from "../../../rules/fields.js";
 import { credentialsSchema, newIntegrationSchema, PROVIDER_IDS } from "../../../rules/integrations.js";
 import { ROOM_STATUSES } from "../../../rules/rooms.js";
 import { ADAPTERS } from "../../hms/adapters/index.js";
 import { insertRow } from "../../platform/database/statements.js";
-import { invalidInput } from "../../platform/errors.js";
-import { idParams, listOf, pageQuery, propertyPageQuery, timestamp } from "../../platform/http/schemas.js";
+import { parseInput } from "../../platform/errors.js";
+import { idParams, listOf, NO_CONTENT, pageQuery, propertyPageQuery, timestamp } from "../../platform/http/schemas.js";
 import { listConflicts, listIntegrations, listWrites, loadIntegration, requireAdmin } from "./queries.js";
 
 const roomStatus = z.enum(ROOM_STATUSES);
@@ -56,9 +56,7 @@ const Conflict = z.object({
 
 /** Which fields are right depends on the saved provider, so the route's own schema cannot check them. */
 function parseCredentials(provider, body) {
-	const { data, error } = z.object({ credentials: credentialsSchema(provider) }).safeParse(body);
-	if (error) throw invalidInput(error.issues.map(describeIssue));
-	return data.credentials;
+	return parseInput(z.object({ credentials: credentialsSchema(provider) }), body).credentials;
 }
 
 /** Calls to a provider are made between transactions, never inside one, and only once the caller is known to be an Admin. */
@@ -112,11 +110,10 @@ export async function integrationRoutes(app, { engine }) {
 			body: newIntegrationSchema,
 			response: { 201: Integration },
 		},
-		handler(request, reply) {
+		handler(request) {
 			const { property_id, provider } = request.body;
 			const save = (tx, { hotel, sealed }) =>
 				insertRow(tx, "integrations", { property_id, provider, hotel_code: hotel, credentials: sealed });
-			reply.code(201);
 			return request.writeAfter(() => tryCredentials(request), save, load);
 		},
 	});
@@ -152,11 +149,14 @@ export async function integrationRoutes(app, { engine }) {
 	});
 
 	app.delete("/integrations/:id", {
-		schema: { summary: "Disconnect, and forget the credentials and the mapping", params: idParams },
-		async handler(request, reply) {
+		schema: {
+			summary: "Disconnect, and forget the credentials and the mapping",
+			params: idParams,
+			response: NO_CONTENT,
+		},
+		async handler(request) {
 			const { id: integrationId } = request.params;
 			await engine.disconnect(integrationId, () => act(request, sql`select disconnect_integration(${integrationId})`));
-			return reply.code(204).send();
 		},
 	});
 

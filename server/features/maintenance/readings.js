@@ -47,9 +47,8 @@ export async function readingRoutes(app) {
 
 	app.post("/assets/:id/readings", {
 		schema: { summary: "Enter an hour reading", params: idParams, body: readingSchema, response: { 201: Asset } },
-		handler(request, reply) {
+		handler(request) {
 			const { hours, meter_replaced } = request.body;
-			reply.code(201);
 			return changeMeter(request, sql`select record_reading(${request.params.id}, ${hours}, ${meter_replaced})`);
 		},
 	});

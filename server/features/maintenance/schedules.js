@@ -54,10 +54,7 @@ export async function scheduleRoutes(app) {
 
 	app.post("/pm-schedules", {
 		schema: { summary: "Add a PM schedule", body: newScheduleSchema, response: { 201: Schedule } },
-		handler(request, reply) {
-			reply.code(201);
-			return request.write((tx) => createSchedule(tx, request.body), loadSchedule);
-		},
+		handler: (request) => request.write((tx) => createSchedule(tx, request.body), loadSchedule),
 	});
 
 	app.get("/pm-schedules/:id", {

@@ -41,9 +41,8 @@ export async function photoRoutes(app) {
 			{ work_order_id: id.optional(), asset_id: id.optional() },
 			{ summary: "Attach a photo to a record", response: { 201: Photo } },
 		),
-		handler(request, reply) {
+		handler(request) {
 			const shrink = () => shrinkToJpeg(request.body.photo, LIMITS.photoEdge);
-			reply.code(201);
 			return request.writeAfter(shrink, (tx, jpeg) => addPhoto(tx, request.body, jpeg), loadPhoto);
 		},
 	});

@@ -39,10 +39,7 @@ export async function propertyRoutes(app) {
 
 	app.post("/properties", {
 		schema: { summary: "Create a property", body: propertySchema, response: { 201: Property } },
-		handler(request, reply) {
-			reply.code(201);
-			return request.write((tx) => createProperty(tx, request.body), loadProperty);
-		},
+		handler: (request) => request.write((tx) => createProperty(tx, request.body), loadProperty),
 	});
 
 	app.patch("/properties/:id", {

@@ -8,7 +8,7 @@ const SETTERS_UP = ["manager"];
 export const loadRoom = (tx, id) => tx.one(sql`select * from room_records where id = ${id}`);
 
 /** Rooms as the text of a JSON array, or null if there are none. The database writes it faster than JavaScript can. */
-export async function selectRoomsJson(tx, { property_id, status, floor, assigned_to }) {
+async function selectRoomsJson(tx, { property_id, status, floor, assigned_to }) {
 	const filters = where(
 		property_id && sql`property_id = ${property_id}`,
 		status && sql`status = ${status}`,

@@ -13,7 +13,7 @@ const findAccess = (owner, token) =>
 
 /**
  * Live updates: socket.io at /stream, with the sign-in token in the handshake's `auth.token`. The database says who
- * may hear what (migrations/005), and each server process passes its messages on to the sockets that it holds.
+ * may hear what (see the stream migration), and each server process passes its messages on to the sockets that it holds.
  */
 export async function stream(app) {
 	// Sockets only listen, so nothing larger than a handshake is read. As with calls, no cookie is involved.

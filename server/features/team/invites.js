@@ -2,7 +2,7 @@ import sql from "sql-template-tag";
 import { z } from "zod";
 import { inviteSchema } from "../../../rules/accounts.js";
 import { deleteRow } from "../../platform/database/statements.js";
-import { idParams, listOf, wholeList } from "../../platform/http/schemas.js";
+import { idParams, listOf, NO_CONTENT, wholeList } from "../../platform/http/schemas.js";
 import { hashToken, newToken } from "../../platform/tokens.js";
 import { inviteLetter, languageOf, linkTo } from "../accounts/letters.js";
 import { administeredOrganisation } from "../accounts/queries.js";
@@ -61,17 +61,11 @@ export async function inviteRoutes(app) {
 
 	app.post("/invites", {
 		schema: { summary: "Invite someone by e-mail", body: inviteSchema, response: { 201: SentInvite } },
-		handler(request, reply) {
-			reply.code(201);
-			return sendInvite(app, request);
-		},
+		handler: (request) => sendInvite(app, request),
 	});
 
 	app.delete("/invites/:id", {
-		schema: { summary: "Revoke an invitation", params: idParams },
-		async handler(request, reply) {
-			await request.write((tx) => deleteRow(tx, "invites", request.params.id));
-			reply.code(204);
-		},
+		schema: { summary: "Revoke an invitation", params: idParams, response: NO_CONTENT },
+		handler: (request) => request.write((tx) => deleteRow(tx, "invites", request.params.id)),
 	});
 }

@@ -2,9 +2,8 @@
 import sql from "sql-template-tag";
 import { z } from "zod";
 import { joinSchema, linkSchema, newcomerSchema, ROLES } from "../../../rules/accounts.js";
-import { describeIssue } from "../../../rules/fields.js";
 import { insertRow } from "../../platform/database/statements.js";
-import { AppError, invalidInput } from "../../platform/errors.js";
+import { AppError, parseInput } from "../../platform/errors.js";
 import { PUBLIC } from "../../platform/http/index.js";
 import { hashToken } from "../../platform/tokens.js";
 import { languageOf } from "../accounts/letters.js";
@@ -56,12 +55,11 @@ async function joinWithAccount(db, invite, token) {
 }
 
 async function joinAsNewcomer(db, invite, body) {
-	const { data, error } = newcomerSchema.safeParse(body);
-	if (error) throw invalidInput(error.issues.map(describeIssue));
-	const passwordHash = await hashPassword(data.password);
+	const { name, password } = parseInput(newcomerSchema, body);
+	const passwordHash = await hashPassword(password);
 	return db.asOwner(async (tx) => {
 		await claim(tx, invite);
-		const userId = await insertRow(tx, "users", { email: invite.email, name: data.name, password_hash: passwordHash });
+		const userId = await insertRow(tx, "users", { email: invite.email, name, password_hash: passwordHash });
 		await addMember(tx, invite, userId, body.language);
 		return startSignIn(tx, userId);
 	});

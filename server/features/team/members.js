@@ -1,7 +1,7 @@
 import sql from "sql-template-tag";
 import { accessSchema } from "../../../rules/accounts.js";
 import { AppError } from "../../platform/errors.js";
-import { idParams, listOf, wholeList } from "../../platform/http/schemas.js";
+import { idParams, listOf, NO_CONTENT, wholeList } from "../../platform/http/schemas.js";
 import { administeredOrganisation } from "../accounts/queries.js";
 import { organisationQuery, TeamMember } from "./schemas.js";
 
@@ -50,10 +50,7 @@ export async function memberRoutes(app) {
 	});
 
 	app.delete("/members/:id", {
-		schema: { summary: "Remove a member from the organisation", params: idParams },
-		async handler(request, reply) {
-			await request.write((tx) => removeMember(tx, request.params.id));
-			reply.code(204);
-		},
+		schema: { summary: "Remove a member from the organisation", params: idParams, response: NO_CONTENT },
+		handler: (request) => request.write((tx) => removeMember(tx, request.params.id)),
 	});
 }

@@ -42,9 +42,6 @@ export async function commentRoutes(app) {
 
 	app.post("/work-orders/:id/comments", {
 		schema: { summary: "Comment on a work order", params: idParams, body: commentSchema, response: { 201: Comment } },
-		handler(request, reply) {
-			reply.code(201);
-			return request.write((tx) => addComment(tx, request.params.id, request.body), loadComment);
-		},
+		handler: (request) => request.write((tx) => addComment(tx, request.params.id, request.body), loadComment),
 	});
 }

@@ -53,10 +53,7 @@ export async function orderRoutes(app) {
 
 	app.post("/work-orders", {
 		schema: { summary: "Create a work order", body: newOrderSchema, response: { 201: WorkOrder } },
-		handler(request, reply) {
-			reply.code(201);
-			return request.write((tx) => createOrder(tx, request.body), loadOrder);
-		},
+		handler: (request) => request.write((tx) => createOrder(tx, request.body), loadOrder),
 	});
 
 	app.get("/work-orders/:id", {

@@ -1,12 +1,15 @@
 import { STATUS_CODES } from "node:http";
-import { describeIssue } from "../../../rules/fields.js";
-import { AppError, invalidInput } from "../errors.js";
+import { AppError, parseInput } from "../errors.js";
 
 /** Checks one part of a request against its zod schema, for Fastify. */
 export function validatorCompiler({ schema }) {
 	return (input) => {
-		const { data, error } = schema.safeParse(input ?? undefined);
-		return error ? { error: invalidInput(error.issues.slice(0, 20).map(describeIssue)) } : { value: data };
+		try {
+			return { value: parseInput(schema, input ?? undefined) };
+		} catch (error) {
+			// Fastify would turn a thrown error into a 500.
+			return { error };
+		}
 	};
 }
 

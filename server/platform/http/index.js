@@ -33,6 +33,13 @@ function securityHeaders({ publicUrl }) {
 	};
 }
 
+/** A route succeeds with the status that its schema declares, so the OpenAPI document cannot differ from the reply. */
+function setDeclaredStatus(request, reply, done) {
+	const [status] = Object.keys(request.routeOptions.schema?.response ?? {});
+	if (status) reply.code(Number(status));
+	done();
+}
+
 /** Fastify, set up with everything that is not about hotels. */
 export async function createHttpServer(config) {
 	const app = Fastify({
@@ -50,6 +57,7 @@ export async function createHttpServer(config) {
 	app.setNotFoundHandler(() => {
 		throw new AppError("not_found");
 	});
+	app.addHook("preHandler", setDeclaredStatus);
 	addTransactions(app);
 
 	// Many clients label every call as JSON, even one with no body.

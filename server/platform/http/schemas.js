@@ -24,3 +24,6 @@ export const listOf = (item) => z.object({ items: z.array(item), next_cursor: z.
 
 /** A list that always fits one page. */
 export const wholeList = (items) => ({ items, next_cursor: null });
+
+/** The `response` of a route that has nothing to say. */
+export const NO_CONTENT = { 204: z.undefined().describe("Done") };

@@ -8,7 +8,7 @@ import {
 	roomFields,
 	roomRangeSchema,
 } from "../../../rules/rooms.js";
-import { idParams, listOf, pageQuery, timestamp, wholeList } from "../../platform/http/schemas.js";
+import { idParams, listOf, NO_CONTENT, pageQuery, timestamp, wholeList } from "../../platform/http/schemas.js";
 import {
 	createRange,
 	createRoom,
@@ -55,7 +55,7 @@ const Transition = z.object({ from: status, to: status, roles: z.array(z.string(
 
 const roomsQuery = z.object({ property_id: id, status, floor: roomFields.shape.floor, assigned_to: id }).partial();
 
-export async function rooms(app) {
+export async function roomRoutes(app) {
 	app.get("/rooms", {
 		schema: { summary: "All the rooms of a property", querystring: roomsQuery, response: { 200: listOf(Room) } },
 		async handler(request, reply) {
@@ -66,10 +66,7 @@ export async function rooms(app) {
 
 	app.post("/rooms", {
 		schema: { summary: "Add a room", body: newRoomSchema, response: { 201: Room } },
-		handler(request, reply) {
-			reply.code(201);
-			return request.write((tx) => createRoom(tx, request.body), loadRoom);
-		},
+		handler: (request) => request.write((tx) => createRoom(tx, request.body), loadRoom),
 	});
 
 	app.post("/rooms/range", {
@@ -78,13 +75,11 @@ export async function rooms(app) {
 			body: roomRangeSchema,
 			response: { 201: listOf(Room).extend({ skipped: z.array(z.string()) }) },
 		},
-		handler(request, reply) {
-			reply.code(201);
-			return request.write(
+		handler: (request) =>
+			request.write(
 				(tx) => createRange(tx, request.body),
 				(tx, addedId) => loadRange(tx, addedId, request.body),
-			);
-		},
+			),
 	});
 
 	app.get("/rooms/:id", {
@@ -98,11 +93,8 @@ export async function rooms(app) {
 	});
 
 	app.delete("/rooms/:id", {
-		schema: { summary: "Delete a room, keeping its history", params: idParams },
-		async handler(request, reply) {
-			await request.write((tx) => deleteRoom(tx, request.params.id));
-			return reply.code(204).send();
-		},
+		schema: { summary: "Delete a room, keeping its history", params: idParams, response: NO_CONTENT },
+		handler: (request) => request.write((tx) => deleteRoom(tx, request.params.id)),
 	});
 
 	app.post("/rooms/:id/transition", {
