@@ -1,6 +1,6 @@
 /** A PM schedule as its form holds it, where intervals are text. */
-import { instant } from "@rules/fields";
 import { z } from "zod";
+import { instant } from "@rules/fields";
 import { intervalDays, intervalHours, newScheduleSchema } from "@rules/maintenance";
 import { typedNumber } from "@rules/numbers";
 
