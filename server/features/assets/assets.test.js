@@ -113,3 +113,11 @@ describe("another organisation", () => {
 		expect(replies.map((reply) => reply.status)).toEqual([404, 404, 404, 404]);
 	});
 });
+
+test("a list pages past a name that grows when it is normalised", async () => {
+	const hotel = await server.openHotel();
+	const name = "ﷺ".repeat(120);
+	for (let made = 0; made < 2; made += 1) await hotel.admin.post("/assets", { property_id: hotel.property.id, name });
+	const { next_cursor } = await hotel.admin.get("/assets?limit=1");
+	expect((await hotel.admin.get(`/assets?cursor=${next_cursor}`)).items).toHaveLength(1);
+});

@@ -6,7 +6,7 @@ import { ROOM_STATUSES } from "../../../rules/rooms.js";
 import { ADAPTERS } from "../../hms/adapters/index.js";
 import { insertRow } from "../../platform/database/statements.js";
 import { parseInput } from "../../platform/errors.js";
-import { idParams, listOf, NO_CONTENT, pageQuery, propertyPageQuery, timestamp } from "../../platform/http/schemas.js";
+import { idParams, listOf, NO_CONTENT, pagesOf, propertyPageQuery, timestamp } from "../../platform/http/schemas.js";
 import { listConflicts, listIntegrations, listWrites, loadIntegration, requireAdmin } from "./queries.js";
 
 const roomStatus = z.enum(ROOM_STATUSES);
@@ -85,7 +85,6 @@ export async function integrationRoutes(app, { engine }) {
 	}
 
 	const one = { params: idParams, response: { 200: Integration } };
-	const pagesOf = (Item) => ({ params: idParams, querystring: pageQuery, response: { 200: listOf(Item) } });
 
 	app.get("/integrations", {
 		schema: { summary: "List integrations", querystring: propertyPageQuery, response: { 200: listOf(Integration) } },

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { id } from "../../../rules/fields.js";
 import { readingSchema } from "../../../rules/maintenance.js";
 import { selectPage } from "../../platform/database/statements.js";
-import { idParams, listOf, pageQuery, timestamp } from "../../platform/http/schemas.js";
+import { idParams, pagesOf, timestamp } from "../../platform/http/schemas.js";
 import { loadAsset, MAINTAINERS, requireAssetRole } from "../assets/queries.js";
 import { Asset } from "../assets/routes.js";
 
@@ -36,12 +36,7 @@ const changeMeter = (request, statement) =>
 
 export async function readingRoutes(app) {
 	app.get("/assets/:id/readings", {
-		schema: {
-			summary: "An asset's hour readings, latest first",
-			params: idParams,
-			querystring: pageQuery,
-			response: { 200: listOf(Reading) },
-		},
+		schema: { summary: "An asset's hour readings, latest first", ...pagesOf(Reading) },
 		handler: (request) => request.read((tx) => listReadings(tx, request.params.id, request.query)),
 	});
 

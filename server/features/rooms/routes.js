@@ -8,7 +8,7 @@ import {
 	roomFields,
 	roomRangeSchema,
 } from "../../../rules/rooms.js";
-import { idParams, listOf, NO_CONTENT, pageQuery, timestamp, wholeList } from "../../platform/http/schemas.js";
+import { idParams, listOf, NO_CONTENT, pagesOf, timestamp, wholeList } from "../../platform/http/schemas.js";
 import {
 	createRange,
 	createRoom,
@@ -103,12 +103,7 @@ export async function roomRoutes(app) {
 	});
 
 	app.get("/rooms/:id/events", {
-		schema: {
-			summary: "A room's history, newest first",
-			params: idParams,
-			querystring: pageQuery,
-			response: { 200: listOf(RoomStatusEvent) },
-		},
+		schema: { summary: "A room's history, newest first", ...pagesOf(RoomStatusEvent) },
 		handler: (request) => request.read((tx) => listEvents(tx, request.params.id, request.query)),
 	});
 

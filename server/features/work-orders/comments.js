@@ -3,7 +3,7 @@ import { z } from "zod";
 import { id } from "../../../rules/fields.js";
 import { commentSchema } from "../../../rules/work-orders.js";
 import { insertRow, selectPage } from "../../platform/database/statements.js";
-import { idParams, listOf, pageQuery, timestamp } from "../../platform/http/schemas.js";
+import { idParams, pagesOf, timestamp } from "../../platform/http/schemas.js";
 
 const Comment = z.object({
 	id,
@@ -31,12 +31,7 @@ async function listComments(tx, orderId, page) {
 
 export async function commentRoutes(app) {
 	app.get("/work-orders/:id/comments", {
-		schema: {
-			summary: "A work order's comments, oldest first",
-			params: idParams,
-			querystring: pageQuery,
-			response: { 200: listOf(Comment) },
-		},
+		schema: { summary: "A work order's comments, oldest first", ...pagesOf(Comment) },
 		handler: (request) => request.read((tx) => listComments(tx, request.params.id, request.query)),
 	});
 

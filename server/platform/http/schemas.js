@@ -13,7 +13,8 @@ export const pageQuery = z.object({
 		.min(1)
 		.default(50)
 		.transform((limit) => Math.min(limit, LIMITS.pageSize)),
-	cursor: text(2000).optional(),
+	// It holds a sort key, and normalising a name can make it many times as long.
+	cursor: text(8000).optional(),
 });
 
 export const propertyPageQuery = pageQuery.extend({ property_id: id.optional() });
@@ -21,6 +22,9 @@ export const propertyPageQuery = pageQuery.extend({ property_id: id.optional() }
 export const timestamp = z.string().meta({ format: "date-time" });
 
 export const listOf = (item) => z.object({ items: z.array(item), next_cursor: z.string().nullable() });
+
+/** The schema of a list that belongs to the record in the path. */
+export const pagesOf = (item) => ({ params: idParams, querystring: pageQuery, response: { 200: listOf(item) } });
 
 /** A list that always fits one page. */
 export const wholeList = (items) => ({ items, next_cursor: null });
