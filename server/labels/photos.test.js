@@ -46,10 +46,13 @@ describe("reads the plate", () => {
 		expect(await read(convert())).toMatchObject(FIELDS);
 	});
 
-	test("as a PNG whose print is all in its transparency", async () => {
+	test.each([
+		["black", 0],
+		["white", 255],
+	])("as a PNG of %s print on nothing", async (_, level) => {
 		const ink = await plate().negate().toColourspace("b-w").png().toBuffer();
-		const black = await plate().linear(0, 0).png().toBuffer();
-		expect(await read(sharp(black).joinChannel(ink).png())).toMatchObject(FIELDS);
+		const colour = await plate().linear(0, level).png().toBuffer();
+		expect(await read(sharp(colour).joinChannel(ink).png())).toMatchObject(FIELDS);
 	});
 
 	// The fixture is the same plate at 800 px, encoded by libheif's heif-enc, since sharp can't write HEIC.

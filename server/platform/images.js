@@ -8,6 +8,8 @@ import { AppError } from "./errors.js";
 sharp.cache(false);
 
 const ACCEPTED_FORMATS = ["jpeg", "png", "webp", "heif"];
+/** A level of green, which stands in for brightness. */
+const PALE = 200;
 
 /** A progressive or interlaced file is decoded whole, at several bytes a pixel, so photos above this size take turns. */
 const LARGE_PIXELS = 16_000_000;
@@ -40,10 +42,12 @@ const inLargePhotoTurn = oneAtATime();
 /** Reads only a photo's header, and refuses a file that is no photo or has too many pixels. */
 async function inspect(bytes) {
 	if (bytes.length === 0) throw new AppError("empty_file");
-	const { format, compression, width, height } = await decoding(sharp(bytes, { limitInputPixels: false }).metadata());
+	const { format, compression, width, height, hasAlpha } = await decoding(
+		sharp(bytes, { limitInputPixels: false }).metadata(),
+	);
 	if (!ACCEPTED_FORMATS.includes(format)) throw new AppError("not_an_image");
 	if (width * height > LIMITS.imagePixels) throw new AppError("image_too_large");
-	return { isHeic: compression === "hevc", isLarge: width * height > LARGE_PIXELS };
+	return { isHeic: compression === "hevc", isLarge: width * height > LARGE_PIXELS, hasAlpha };
 }
 
 /** sharp has no HEVC decoder. heic-decode blocks its thread and holds the whole bitmap, so photos take turns in a worker. */
@@ -53,13 +57,23 @@ async function openHeic(bytes) {
 	return sharp(data, { raw: { width, height, channels: 4 } });
 }
 
-async function openInspected(bytes, { isHeic }) {
-	// Phone cameras write JPEGs with harmless oddities that sharp's default level of strictness refuses.
-	const image = isHeic ? await openHeic(bytes) : sharp(bytes, { failOn: "error", autoOrient: true });
-	return image.flatten({ background: "white" }).toColourspace("srgb");
+/** White, unless what shows of a transparent image is itself so pale that it would vanish on white. */
+async function backdropFor(image) {
+	const pixels = await decoding(
+		image.clone().resize(64, 64, { fit: "fill" }).toColourspace("srgb").raw({ depth: "uchar" }).toBuffer(),
+	);
+	let paleness = 0;
+	for (let at = 0; at < pixels.length; at += 4) paleness += (pixels[at + 1] - PALE) * pixels[at + 3];
+	return paleness > 0 ? "black" : "white";
 }
 
-/** A photo as a sharp pipeline: upright, in sRGB, and on white where it was transparent. */
+async function openInspected(bytes, { isHeic, hasAlpha }) {
+	// Phone cameras write JPEGs with harmless oddities that sharp's default level of strictness refuses.
+	const image = isHeic ? await openHeic(bytes) : sharp(bytes, { failOn: "error", autoOrient: true });
+	return image.flatten({ background: hasAlpha ? await backdropFor(image) : "white" }).toColourspace("srgb");
+}
+
+/** A photo as a sharp pipeline: upright, in sRGB, and on a plain backdrop where it was transparent. */
 export const openImage = async (bytes) => openInspected(bytes, await inspect(bytes));
 
 /** A JPEG no larger than `edge` on either side. It keeps no metadata, so no location. */
