@@ -36,7 +36,11 @@ const REPAIRS = [
 	[/(?<=V)0(?=LT)|(?<=DATE ?)0(?=F)|(?<=[A-Z]{2})0(?=[A-Z]{2})|(?<=[A-Z]{5})0(?=N)/g, () => "O"],
 	[/8(?=TU)/g, () => "B"],
 	[/(?<=[56]0 ?H)[27](?!\d)/g, () => "Z"],
-	[/(?<=(?<![A-Z])PS)[1L](?!\d)/g, () => "I"],
+	[/(?<=(?<![A-Z])PS)[1L](?!\d)|(?<=\d ?PS)T(?![A-Z\d])/g, () => "I"],
+	[/(?<=\d ?)I(?=BS(?![A-Z]))/g, () => "L"],
+	[/(?<![A-Z\d])B(?=[O0] ?PSI)./g, () => "80"],
+	// Dot matrix gives V the upright sides of a U.
+	[/(?<=(?<![A-Z\d-])(?:115|120|208|220|230|240|400|460) ?)U(?![A-Z\d-])/g, () => "V"],
 	[/[A-Z]{5,}/g, mendKeyword],
 	// A pair's first unit, and star or delta marks, so that 120V/240V and 230D/400Y are each one figure.
 	[/(?<=\d ?)(VAC|V|A|HZ|KW|W)(?=~? ?[/-] ?\d[\d.,]* ?\1(?:AC)?(?![A-Z]))~?/g, blank],

@@ -1,3 +1,4 @@
+import { distanceBetween } from "../fields/layout.js";
 import { dropOf, spanOf } from "./cells.js";
 import { headingOf } from "./context.js";
 import { standsAlone } from "./rows.js";
@@ -61,6 +62,19 @@ function linksOf(headers, figures) {
 	);
 	if (below.length !== above.length) return below.length > above.length ? below : above;
 	return meanDrop(above) < meanDrop(below) * 0.9 ? above : below;
+}
+
+/** "Hz" is so short and small that it is often cut to "H" or misread. A lone 50 or 60 beside or under it settles that. */
+export function pairDamagedHertz(cells) {
+	const captions = cells.filter(({ text }) => /^H[A27]?$/.test(text));
+	const isBy = (caption, cell) =>
+		distanceBetween(cell, caption) < 1 && cell.x + cell.width > caption.x + caption.width / 2;
+	for (const cell of cells) {
+		const [figure] = cell.figures;
+		if (!figure || figure.term) continue;
+		const isCaptioned = /^[56]0$/.test(cell.text) && captions.some((caption) => isBy(caption, cell));
+		if (isCaptioned || /^H [56]0$/.test(cell.text)) figure.term = { key: "frequency", word: "HZ" };
+	}
 }
 
 /** Gives figures that their row left unexplained the `term` that heads their column, or the unit under them. */

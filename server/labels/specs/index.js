@@ -1,12 +1,12 @@
 import { SPEC_KEYS } from "../../../rules/assets.js";
 import { toCells, toRows } from "./cells.js";
-import { pairDownColumns } from "./columns.js";
+import { pairDamagedHertz, pairDownColumns } from "./columns.js";
 import { contextOf } from "./context.js";
 import { manufacturedIn } from "./manufactured.js";
 import { rankOf } from "./ranks.js";
 import { refrigerantIn } from "./refrigerant.js";
 import { pairAlongRow, pairOffRow } from "./rows.js";
-import { supplyIn } from "./supply.js";
+import { isVoltagePair, supplyIn, withPhaseCount } from "./supply.js";
 import { valueOf } from "./values.js";
 
 /** A figure with a character read less surely than this is left out. */
@@ -42,8 +42,15 @@ export function readSpecs(lines) {
 	rows.forEach(pairAlongRow);
 	pairDownColumns(rows);
 	pairOffRow(cells);
+	pairDamagedHertz(cells);
 	const readings = rows.flatMap((row) => row.flatMap((cell) => readingsOf(cell, row, cells)));
-	const named = { refrigerant: refrigerantIn(cells.map(({ text }) => text)), manufactured: manufacturedIn(rows) };
+	const texts = cells.map(({ text }) => text);
+	const voltage = bestValue("voltage", readings) ?? texts.find(isVoltagePair)?.trim();
+	const named = {
+		voltage: withPhaseCount(voltage, texts),
+		refrigerant: refrigerantIn(texts),
+		manufactured: manufacturedIn(rows),
+	};
 	const entries = SPEC_KEYS.map((key) => [key, named[key] ?? bestValue(key, readings)]);
 	return Object.fromEntries(entries.filter(([, value]) => value));
 }

@@ -14,7 +14,7 @@ describe("notations", () => {
 		["V/HZ/PH 115-60-1", supply("115", "1", "60")],
 		["208/230-3-60", supply("208/230", "3", "60")],
 		["VOLTS 460  PH/HZ 3/60", supply("460", "3", "60")],
-		["3x400V 50Hz", supply("400", "3", "50")],
+		["3x400V 50Hz", supply("3x400", "3", "50")],
 		["400 V 3N~ 50 Hz", supply("400", "3", "50")],
 		["1/N/PE ~ 230 V 50 Hz", supply("230", "1", "50")],
 		["120 VOLTS 60 CYCLES SINGLE PHASE", supply("120", "1", "60")],
@@ -33,6 +33,20 @@ describe("notations", () => {
 		["Leistung......0,4kW", { power: "0.4 kW" }],
 		["R134a 4.5 oz", { refrigerant: "R-134a" }],
 		["DATE OF MANUFACTURE MAR 2014", { manufactured: "MAR 2014" }],
+	]);
+});
+
+describe("damaged captions and units", () => {
+	cases([
+		["230/460", { voltage: "230/460" }],
+		["V115/230", { voltage: "115/230" }],
+		["115U 60HZ", { voltage: "115", frequency: "60" }],
+		["H\n60", { frequency: "60" }],
+		["H  56", {}],
+		["MAWP 160PST", { pressure: "160 PSI" }],
+		["MAWP BO PSI", { pressure: "80 PSI" }],
+		["PSI  MAX TEMP 210 F", {}],
+		["REFRIGERANT  404A 1 LB", { refrigerant: "R-404A" }],
 	]);
 });
 

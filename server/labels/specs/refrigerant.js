@@ -6,6 +6,8 @@ const NAME = new RegExp(`${OPENING}(?:R|HFC|HCFC)[ -]{0,3}${NUMBER}`);
 const AFTER_CAPTION = new RegExp(
 	String.raw`(?:REFRIGERANTE?|KALTEMITTEL|FRIGORIGENE)[ :.]*${NUMBER}(?![.,]\d| ?(?:OZ|G|LB|KG))`,
 );
+/** Blends whose number is no likely current, and so is believed at the start of a cell without its R. */
+const BARE = /^(410A|134A|404A|407C)(?![A-Z\d]{3}|-)/;
 const CAPTION = /REFRIG|KALTEMITTEL|FRIGORIG|CHARGE|FLUIDE/;
 
 /** R12, R22 and R32 are also resistors, insulation values and bits of part numbers. */
@@ -21,7 +23,10 @@ export function refrigerantIn(texts) {
 	const cools = texts.some((text) => CAPTION.test(text) || COOLING_WORDS.test(text));
 	const number = texts
 		.toSorted((a, b) => CAPTION.test(b) - CAPTION.test(a))
-		.map((text) => ({ text, found: (text.match(NAME) ?? text.match(AFTER_CAPTION))?.[1] }))
+		.map((text) => ({
+			text,
+			found: (text.match(NAME) ?? text.match(AFTER_CAPTION) ?? (cools ? text.match(BARE) : null))?.[1],
+		}))
 		.find(({ text, found }) => found && (cools || !isAmbiguous(found) || text.length <= 4))?.found;
 	if (!number) return null;
 	return `R-${/^[45]/.test(number) ? number : number.toLowerCase()}`;

@@ -26,8 +26,11 @@ function textBetween(first, second) {
 const takesAnything = ({ key }) => key === "other" || key === "identifier";
 const fits = (figure, term) => takesAnything(term) || valueOf(figure.printed, term) !== null;
 
+const isTemperature = ({ cell, end }) => /^ ?(?:°|[FC]$)/.test(cell.text.slice(end));
+
 function canCaption(term, figure) {
 	if (!isTerm(term) || !isFigure(figure) || term.taken || gapOf(term, figure) > CAPTION_REACH) return false;
+	if (isTemperature(figure) && !takesAnything(term)) return false;
 	const letters = textBetween(term, figure).replace(/[^A-Z]/g, "").length;
 	if (term.word.length === 1) return letters === 0 && standsAlone(term) && fits(figure, term);
 	return letters <= (MOST_LETTERS_BETWEEN[term.key] ?? MOST_LETTERS_BETWEEN.rating) && fits(figure, term);

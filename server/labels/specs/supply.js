@@ -41,6 +41,19 @@ const PHASE_MARKS = [
 	],
 ];
 
+/** Voltages as plates pair them. Nothing else is printed so, which tells them when a small caption went unread. */
+const VOLTAGE_PAIR =
+	/^(?:11[05]\/(?:208-)?2[23]0|230\/(?:115|208|400|460)|208[/-]2[34]0(?:\/460)?|220-240|380-415|400\/690)$/;
+
+export const isVoltagePair = (text) => VOLTAGE_PAIR.test(text.trim());
+
+/** A voltage with the count of phases that is printed as part of it, as in 3x400 V. */
+export function withPhaseCount(voltage, texts) {
+	const counted = texts.flatMap((text) => [...text.matchAll(/(?<![\dA-Z.,])([13]) ?X ?(\d{3}(?:[/-]\d{3})*)/g)]);
+	const phases = counted.find(([, , volts]) => volts === voltage)?.[1];
+	return phases ? `${phases}x${voltage}` : voltage;
+}
+
 /** What a cleaned line says of the supply in notations that need no caption, as `{ key, value }`. */
 export function supplyIn(text) {
 	const run = RUNS.map((pattern) => text.match(pattern)?.groups).find(

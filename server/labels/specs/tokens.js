@@ -15,6 +15,7 @@ const isLetter = (term) => term?.word.length === 1 && term.key !== "phase";
 
 function opensCleanly({ start }, text, terms) {
 	const before = terms.find(({ end }) => end === start);
+	if (before?.key === "voltage" && before.start === 0 && /^V\d{3}(?:[/-]\d{3})+$/.test(text)) return true;
 	if (before) return !isLetter(before) || /[\d~] ?$/.test(text.slice(0, before.start));
 	return MAY_TOUCH_BEFORE.test(text.slice(0, start)) && !LOST_NUMERATOR.test(text.slice(0, start));
 }
