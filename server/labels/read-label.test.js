@@ -48,6 +48,16 @@ describe("a character that could be a letter or a figure", () => {
 	});
 });
 
+test.each([
+	["a 0 beside a letter", "H0234567", { confidence: 0.93 }, false],
+	["a plain figure", "H4234567", { confidence: 0.93 }, true],
+	["a letter's case alone", "HS234567", { confidence: 0.7, rival: "s", rivalConfidence: 0.29 }, true],
+])("hesitation over %s in %s", async (_, serial, hesitation, isSure) => {
+	const page = drawnPlate(`SERIAL ${serial}`);
+	Object.assign(page.lines[0].chars["SERIAL H".length], hesitation);
+	expect((await read(page)).field_confidence.serial >= 0.8).toBe(isSure);
+});
+
 test("the barcode of the next unit in sequence does not change a serial", async () => {
 	expect((await read(drawnPlate("SERIAL H1234567", "[[H1234568]]"))).serial).toBe("H1234567");
 });

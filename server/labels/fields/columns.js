@@ -20,11 +20,14 @@ export function joinWords(lines) {
 			joined.push(next);
 			continue;
 		}
+		// The taller box sets the height, or further reads of a large value would be cropped to its small caption.
+		const height = Math.max(line.height, next.height);
 		joined[index] = {
 			...line,
 			text: `${line.text} ${next.text}`,
 			chars: [...line.chars, { x: next.x, confidence: 1 }, ...next.chars],
-			y: (line.y + next.y) / 2,
+			y: (middleY(line) + middleY(next) - height) / 2,
+			height,
 			width: right(next) - line.x,
 		};
 	}

@@ -28,8 +28,24 @@ function valueInReread(reread, first, field) {
 	return closest ? readingOf(closest) : { text: "", chars: [] };
 }
 
-const weakestIn = ({ text, chars }) =>
-	Math.min(1, ...chars.filter((_, index) => isSignificant(text[index])).map(({ confidence }) => confidence));
+/** How surely a character was read. Doubt between its capital and its small letter is no doubt about the value. */
+function certaintyAt({ text, chars }, index) {
+	const { confidence, rival = "", rivalConfidence } = chars[index];
+	return confidence + (rival.toUpperCase() === text[index].toUpperCase() ? rivalConfidence : 0);
+}
+
+const weakestIn = (reading) =>
+	Math.min(
+		1,
+		...reading.chars.map((_, index) => (isSignificant(reading.text[index]) ? certaintyAt(reading, index) : 1)),
+	);
+
+/** Characters that every read can mistake alike (Q and 0, or O and a 0 by a letter), so a little hesitation counts. */
+const EASILY_MISTAKEN = /Q|(?<=[A-Z])0|0(?=[A-Z])/g;
+const UNMISTAKEN = 0.95;
+
+const hesitates = (reading) =>
+	[...reading.text.matchAll(EASILY_MISTAKEN)].some(({ index }) => certaintyAt(reading, index) < UNMISTAKEN);
 
 /** The places of an O, I or l among figures, where the same print is more often a 0 or a 1. */
 const suspectPlaces = (text) =>
@@ -89,6 +105,6 @@ export async function settleValue(page, { field, value }) {
 		byBarcode: false,
 		agreement: agreeing.length / readings.length,
 		weakestCharacter: agreeing.reduce((sum, reading) => sum + weakestIn(reading), 0) / agreeing.length,
-		isSuspect: others.length > 0 || suspectPlaces(best.text).length > 0,
+		isSuspect: others.length > 0 || suspectPlaces(best.text).length > 0 || agreeing.some(hesitates),
 	};
 }

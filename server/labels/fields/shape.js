@@ -18,7 +18,7 @@ const DECOYS = [
 	/Z21\.|C22\.2|21CFR|^CE[\s-]?0\d{3}/i,
 	/^IP\s?[X\d]\d$/i,
 	/^F?\s?1\.\d\d?$/,
-	/^(?:R|HFC|HCFC)-?(?:12|22|32|134A|290|4[01]\d[A-C]|454B|600A)$/i,
+	/^(?:R|HFC|HCFC)-?(?:12|22|32|134A|290|4[01]\d[A-C]|454B|600A)(?:$|\s)/i,
 	/^(?:[\dA-F]{2}[:-]){5}[\dA-F]{2}$/i,
 	/^(?:\d{1,3}\.){3}\d{1,3}$/,
 	/^(?:1[\s.-])?\(?\d{3}\)?[\s.-]\d{3}[.-]\d{4}$/,
@@ -32,7 +32,7 @@ const LIKELY_DECOYS = [
 	/\b[A-Z]{2}[,.\s]*\d{5}(?:-\d{4})?$(?<=[a-zA-Z][,.\s]+[A-Z]{2}[,.\s]*\d{5}(?:-\d{4})?)/,
 	/^[A-Z]\d[A-Z]\s?\d[A-Z]\d$/,
 	// The gas category and flue types of European boilers, printed after "Cat." and "Type".
-	/^[I1l]{1,3}\s?[23][HEPBL]|^[BC]\s?\d[1-3][xXP]?(?:\(|[,/\s-]+[BC]\d|$)/,
+	/^[I1l]{1,3}\s?[23][HEPBL]|^[BC]\s?\d[1-3][xXP]?(?:\(|[,./\s-]+[BC]\d|$)/,
 	/^[A-Z]{1,2}-\d{5}(?:\s?[A-Z][a-z]|$)/,
 	/\d\s?(?:HZ|VAC|VDC|BTU|PSI|RPM|KW\b|KWH|M3|°C)/i,
 	/^[\d.,/-]+\s?V\W/i,
