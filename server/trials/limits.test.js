@@ -13,7 +13,7 @@ import { newInstall, runCommand } from "../testing/process.js";
 const MB = 1024 * 1024;
 const HEAP_MB = 256;
 /** The embedded database lives in the server's own process. */
-const RESIDENT_MB = ON_POSTGRES ? 1300 : 1900;
+const RESIDENT_MB = ON_POSTGRES ? 900 : 1400;
 /** Many times what any of these takes, so that only runaway work reaches it. */
 const TIME_CAP = { timeout: 240_000 };
 
