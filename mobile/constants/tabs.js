@@ -17,19 +17,10 @@ export const TAB_ICONS = {
 const MANAGING = ["board", "orders", "equipment", "scan", "inspection", "schedules", "reports"];
 
 /** What each role has before Settings, most used first. A role opens on its first. */
-const TABS_OF_ROLE = {
+export const TABS_OF_ROLE = {
 	admin: MANAGING,
 	manager: MANAGING,
 	inspector: ["board", "inspection", "orders"],
 	housekeeper: ["board", "tasks", "orders"],
 	technician: ["tasks", "orders", "equipment", "scan", "schedules", "board"],
 };
-
-const PHONE_TABS = 4;
-
-/** A role's tabs: those `shown` in the tray, and the `overflow` that a phone lists above the settings. */
-export function tabsFor(role, wide) {
-	const tabs = TABS_OF_ROLE[role] ?? [];
-	const room = wide ? tabs.length : PHONE_TABS;
-	return { shown: [...tabs.slice(0, room), "settings"], overflow: tabs.slice(room) };
-}

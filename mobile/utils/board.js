@@ -19,7 +19,7 @@ export function countByStatus(rooms) {
 }
 
 /** `[floor, rooms]` pairs, from the lowest floor up. */
-export function byFloor(rooms) {
+function byFloor(rooms) {
 	const floors = new Map();
 	for (const room of rooms) {
 		if (!floors.has(room.floor)) floors.set(room.floor, []);

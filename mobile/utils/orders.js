@@ -41,7 +41,7 @@ export function compareOrders(a, b, { state }) {
 
 /** "Room 101 · Balcony", or whichever of the two the order has. */
 export const placeOf = (t, { room_number, area }) =>
-	[room_number && t("orders.roomNumber", { number: room_number }), area].filter(Boolean).join(" · ");
+	[room_number && t("rooms.one", { number: room_number }), area].filter(Boolean).join(" · ");
 
 export const toOrderForm = (order) => ({
 	title: order.title ?? "",

@@ -1,8 +1,7 @@
 import { LIMITS } from "@rules/limits";
-import { Button, ErrorNote, Field } from "@/components/ui";
+import { Field } from "@/components/ui";
 import { useT } from "@/hooks/useT";
 import { FIXED_SERVER } from "@/services/device";
-import { isUnanswered } from "@/services/http";
 
 const VERBATIM = { autoCapitalize: "none", autoCorrect: false };
 
@@ -55,15 +54,5 @@ export function PasswordField({ control, submit, label, isNew }) {
 			enterKeyHint="go"
 			onSubmitEditing={() => submit()}
 		/>
-	);
-}
-
-/** The button that sends a form, under the reason why the last try failed. */
-export function Submit({ form: { submit, busy, error }, ...button }) {
-	return (
-		<>
-			<ErrorNote error={error} onRetry={isUnanswered(error) ? submit : undefined} />
-			<Button busy={busy} onPress={submit} {...button} />
-		</>
 	);
 }

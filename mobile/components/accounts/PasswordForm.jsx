@@ -1,10 +1,10 @@
 import { passwordChangeSchema } from "@rules/accounts";
-import { Field } from "@/components/ui";
+import { Field, Submit } from "@/components/ui";
 import { useForm } from "@/hooks/useForm";
 import { useT } from "@/hooks/useT";
 import { setPassword } from "@/stores/account";
 import { toast } from "@/stores/overlays";
-import { PasswordField, Submit } from "./AuthFields";
+import { PasswordField } from "./AuthFields";
 
 /** `first` is for an account that has no password, and so no current one to ask for. */
 export function PasswordForm({ first }) {

@@ -1,7 +1,6 @@
 import { useController } from "react-hook-form";
 import { smsSchema } from "@rules/alerts";
-import { Submit } from "@/components/accounts/AuthFields";
-import { Card, Checkbox, Field, Text } from "@/components/ui";
+import { Card, Checkbox, Field, Submit, Text } from "@/components/ui";
 import { useForm } from "@/hooks/useForm";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useT } from "@/hooks/useT";
@@ -49,7 +48,7 @@ export function SmsForm({ member, timeZone }) {
 					})}
 				</Text>
 			)}
-			<Submit form={form} title={t("common.save")} />
+			<Submit form={form} />
 		</Card>
 	);
 }

@@ -1,20 +1,20 @@
 import { FlatList, StyleSheet } from "react-native";
-import { Button, Dialog, ErrorNote, ListRow, Text } from "@/components/ui";
+import { FormDialog, ListRow, Text } from "@/components/ui";
 import { NO_FIELDS, useForm } from "@/hooks/useForm";
 import { useT } from "@/hooks/useT";
 
 /** Shows which rooms a mapping would change, before it is saved. */
 export function FirstSyncDialog({ changes, system, onConfirm, onClose }) {
 	const t = useT();
-	const { submit, busy, error } = useForm({ schema: NO_FIELDS, defaults: {}, onSubmit: onConfirm });
-	const actions = (
-		<>
-			<Button grow variant="secondary" title={t("common.cancel")} onPress={onClose} />
-			<Button grow title={t("integrations.saveAndSync")} busy={busy} onPress={submit} />
-		</>
-	);
+	const form = useForm({ schema: NO_FIELDS, defaults: {}, onSubmit: onConfirm });
 	return (
-		<Dialog title={t("integrations.beforeSync")} scroll={false} onClose={onClose} actions={actions}>
+		<FormDialog
+			form={form}
+			title={t("integrations.beforeSync")}
+			action={t("integrations.saveAndSync")}
+			scroll={false}
+			onClose={onClose}
+		>
 			<Text>
 				{changes.length > 0
 					? t("integrations.willChange", { count: changes.length, system })
@@ -31,8 +31,7 @@ export function FirstSyncDialog({ changes, system, onConfirm, onClose }) {
 					/>
 				)}
 			/>
-			<ErrorNote error={error} />
-		</Dialog>
+		</FormDialog>
 	);
 }
 

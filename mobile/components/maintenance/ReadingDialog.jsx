@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import { impossibleJump, meterHours, readingSchema } from "@rules/maintenance";
 import { typedNumber } from "@rules/numbers";
-import { Button, Checkbox, Dialog, ErrorNote, Field, Note } from "@/components/ui";
+import { Checkbox, DialogActions, Field, FormDialog, Note } from "@/components/ui";
 import { useForm } from "@/hooks/useForm";
 import { useNumbers } from "@/hooks/useNumbers";
 import { useT } from "@/hooks/useT";
@@ -15,7 +15,7 @@ export function ReadingDialog({ asset, onClose }) {
 	// The jump that the user is being asked about. It is asked here because iOS shows one dialog at a time.
 	const [jump, setJump] = useState(null);
 
-	const { control, submit, busy, error } = useForm({
+	const form = useForm({
 		schema: readingSchema.extend({ hours: typedNumber(numbers.language, meterHours) }),
 		defaults: { hours: "", meter_replaced: false },
 		async onSubmit(reading, { key, intent }) {
@@ -28,23 +28,24 @@ export function ReadingDialog({ asset, onClose }) {
 			onClose();
 		},
 	});
+	const { control, submit, busy } = form;
 	const { field: replaced } = useController({ control, name: "meter_replaced" });
 	const hasMeter = Boolean(asset.hour_meter_at);
 
-	const actions = jump ? (
-		<>
-			<Button grow variant="secondary" title={t("meter.correct")} onPress={() => setJump(null)} />
-			<Button grow title={t("meter.saveAnyway")} busy={busy} onPress={() => submit("confirmed")} />
-		</>
-	) : (
-		<>
-			<Button grow variant="secondary" title={t("common.cancel")} onPress={onClose} />
-			<Button grow title={t("common.save")} busy={busy} onPress={submit} />
-		</>
-	);
+	const askAboutJump = jump && {
+		actions: (
+			<DialogActions
+				title={t("meter.saveAnyway")}
+				busy={busy}
+				onPress={() => submit("confirmed")}
+				cancel={t("meter.correct")}
+				onCancel={() => setJump(null)}
+			/>
+		),
+	};
 
 	return (
-		<Dialog title={t("meter.add")} onClose={onClose} actions={actions}>
+		<FormDialog form={form} title={t("meter.add")} action={t("common.save")} onClose={onClose} {...askAboutJump}>
 			<Field
 				control={control}
 				name="hours"
@@ -70,7 +71,6 @@ export function ReadingDialog({ asset, onClose }) {
 					message={t("meter.jump", { run: numbers.format(jump.run), passed: numbers.format(Math.floor(jump.passed)) })}
 				/>
 			)}
-			<ErrorNote error={error} title={t("common.saveFailed")} />
-		</Dialog>
+		</FormDialog>
 	);
 }

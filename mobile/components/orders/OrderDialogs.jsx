@@ -1,14 +1,13 @@
 import { completionSchema, orderFields } from "@rules/work-orders";
-import { Button, Dialog, ErrorNote, Field } from "@/components/ui";
+import { Field, FormDialog } from "@/components/ui";
 import { useForm } from "@/hooks/useForm";
 import { useT } from "@/hooks/useT";
 import { updateOrder } from "@/stores/orderActions";
 import { AssigneePicker } from "./AssigneePicker";
 
-/** A dialog whose form changes an order. A tap outside it does not throw away what was typed. */
+/** A dialog whose form changes an order. */
 function ChangeDialog({ order, title, action, schema, defaults, also, onClose, children }) {
-	const t = useT();
-	const { control, submit, busy, dirty, error } = useForm({
+	const form = useForm({
 		schema,
 		defaults,
 		async onSubmit(fields) {
@@ -16,17 +15,10 @@ function ChangeDialog({ order, title, action, schema, defaults, also, onClose, c
 			onClose();
 		},
 	});
-	const actions = (
-		<>
-			<Button grow variant="secondary" title={t("common.cancel")} onPress={onClose} />
-			<Button grow title={action} busy={busy} onPress={submit} />
-		</>
-	);
 	return (
-		<Dialog title={title} actions={actions} onClose={() => dirty || onClose()}>
-			{children(control)}
-			<ErrorNote error={error} title={t("common.saveFailed")} />
-		</Dialog>
+		<FormDialog form={form} title={title} action={action} onClose={onClose}>
+			{children(form.control)}
+		</FormDialog>
 	);
 }
 

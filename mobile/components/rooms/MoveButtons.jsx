@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { failureSchema } from "@rules/rooms";
-import { Button, Dialog, ErrorNote, Field, Row } from "@/components/ui";
+import { Button, Field, FormDialog, Row } from "@/components/ui";
 import { MOVE_BUTTONS } from "@/constants/rooms";
 import { useForm } from "@/hooks/useForm";
 import { useT } from "@/hooks/useT";
@@ -50,7 +50,7 @@ export function MoveButtons({ room, moves }) {
 
 function FailDialog({ room, to, onClose }) {
 	const t = useT();
-	const { control, submit, busy, dirty, error } = useForm({
+	const form = useForm({
 		schema: failureSchema,
 		defaults: { note: "" },
 		async onSubmit({ note }) {
@@ -59,24 +59,22 @@ function FailDialog({ room, to, onClose }) {
 		},
 	});
 
-	const actions = (
-		<>
-			<Button grow variant="secondary" title={t("common.cancel")} onPress={onClose} />
-			<Button grow variant="danger" title={t("rooms.moves.fail")} busy={busy} onPress={submit} />
-		</>
-	);
-	// Once a note is typed, a stray tap beside the dialog must not lose it.
 	return (
-		<Dialog title={t("inspection.failTitle", room)} actions={actions} onClose={() => dirty || onClose()}>
+		<FormDialog
+			form={form}
+			title={t("inspection.failTitle", room)}
+			action={t("rooms.moves.fail")}
+			variant="danger"
+			onClose={onClose}
+		>
 			<Field
-				control={control}
+				control={form.control}
 				name="note"
 				label={t("inspection.note")}
 				hint={t("inspection.noteHint")}
 				multiline
 				autoFocus
 			/>
-			<ErrorNote error={error} />
-		</Dialog>
+		</FormDialog>
 	);
 }

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { profileSchema } from "@rules/accounts";
-import { NameField, Submit } from "@/components/accounts/AuthFields";
+import { NameField } from "@/components/accounts/AuthFields";
 import { PasswordForm } from "@/components/accounts/PasswordForm";
-import { Button, Card, ErrorNote, ListRow, Screen, Section } from "@/components/ui";
+import { Card, DangerButton, ListRow, Screen, Section, Submit } from "@/components/ui";
 import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useForm } from "@/hooks/useForm";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
@@ -63,7 +63,7 @@ function NameForm({ name }) {
 
 function DeleteAccount() {
 	const t = useT();
-	const { run, busy, error } = useConfirmedAction(
+	const deletion = useConfirmedAction(
 		{
 			title: t("account.deleteTitle"),
 			message: `${t("account.whatGoes")}\n\n${t("account.whatStays", { former: t("formerStaff") })}`,
@@ -73,8 +73,7 @@ function DeleteAccount() {
 	);
 	return (
 		<>
-			<ErrorNote error={error} />
-			<Button variant="danger" icon="trash-outline" title={t("account.delete")} busy={busy} onPress={run} />
+			<DangerButton action={deletion} icon="trash-outline" title={t("account.delete")} />
 		</>
 	);
 }

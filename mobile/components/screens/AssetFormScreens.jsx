@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { AssetFields } from "@/components/assets/AssetFields";
 import { WithAsset } from "@/components/assets/WithAsset";
-import { Button, ErrorNote, Screen } from "@/components/ui";
+import { Screen, Submit } from "@/components/ui";
 import { useForm } from "@/hooks/useForm";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useT } from "@/hooks/useT";
@@ -40,7 +40,7 @@ function EditAsset({ asset }) {
 function AssetForm({ title, asset, back, save }) {
 	const t = useT();
 	const [defaults] = useState(() => toFormValues(asset));
-	const { control, submit, busy, dirty, error } = useForm({
+	const form = useForm({
 		schema: assetFormSchema,
 		defaults,
 		async onSubmit(fields, attempt) {
@@ -48,17 +48,11 @@ function AssetForm({ title, asset, back, save }) {
 			leave(() => goBack(back));
 		},
 	});
-	const leave = useLeaveGuard(dirty);
+	const leave = useLeaveGuard(form.dirty);
 
-	const footer = (
-		<>
-			<ErrorNote error={error} title={t("common.saveFailed")} />
-			<Button title={t("common.save")} busy={busy} onPress={submit} />
-		</>
-	);
 	return (
-		<Screen title={title} back={back} footer={footer}>
-			<AssetFields control={control} propertyId={asset.property_id} assetId={asset.id} />
+		<Screen title={title} back={back} footer={<Submit form={form} />}>
+			<AssetFields control={form.control} propertyId={asset.property_id} assetId={asset.id} />
 		</Screen>
 	);
 }

@@ -73,7 +73,7 @@ function NoneShown({ board: { filters, filter } }) {
 	const showAll = () => filter(filters.status ? { status: null, floor: null } : { scope: "all" });
 	return (
 		<EmptyState icon="funnel-outline" title={t("common.noMatches")}>
-			<Button variant="secondary" title={t("board.clearFilters")} onPress={showAll} />
+			<Button variant="secondary" title={t("common.clearFilters")} onPress={showAll} />
 		</EmptyState>
 	);
 }

@@ -3,7 +3,19 @@ import { PROVIDER_IDS, PROVIDERS } from "@rules/integrations";
 import { ProviderError } from "@/components/integrations/ProviderError";
 import { Conflicts, WaitingWrites } from "@/components/integrations/SyncLists";
 import { WithIntegration } from "@/components/integrations/WithIntegration";
-import { Badge, Button, Card, ErrorNote, ListRow, Note, Row, Screen, Section, Text } from "@/components/ui";
+import {
+	Badge,
+	Button,
+	Card,
+	DangerButton,
+	ErrorNote,
+	ListRow,
+	Note,
+	Row,
+	Screen,
+	Section,
+	Text,
+} from "@/components/ui";
 import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { NO_FIELDS, useForm } from "@/hooks/useForm";
 import { useT } from "@/hooks/useT";
@@ -108,8 +120,7 @@ function Connected({ property, integration, loading }) {
 					</Text>
 				</Section>
 			)}
-			<ErrorNote error={disconnect.error} />
-			<Button variant="danger" title={t("integrations.disconnect")} busy={disconnect.busy} onPress={disconnect.run} />
+			<DangerButton action={disconnect} title={t("integrations.disconnect")} />
 		</Screen>
 	);
 }

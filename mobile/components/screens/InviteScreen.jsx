@@ -1,9 +1,9 @@
 import * as Clipboard from "expo-clipboard";
 import { useState } from "react";
 import { inviteSchema } from "@rules/accounts";
-import { EmailField, Submit } from "@/components/accounts/AuthFields";
+import { EmailField } from "@/components/accounts/AuthFields";
 import { AccessFields } from "@/components/team/AccessFields";
-import { Button, FieldFrame, Input, Note, Screen } from "@/components/ui";
+import { Button, FieldFrame, Input, Note, Screen, Submit } from "@/components/ui";
 import { useForm } from "@/hooks/useForm";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useT } from "@/hooks/useT";

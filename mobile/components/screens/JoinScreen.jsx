@@ -1,7 +1,7 @@
 import { newcomerSchema, signInSchema } from "@rules/accounts";
-import { NameField, PasswordField, Submit } from "@/components/accounts/AuthFields";
+import { NameField, PasswordField } from "@/components/accounts/AuthFields";
 import { IncomingLink } from "@/components/accounts/IncomingLink";
-import { Note, Text } from "@/components/ui";
+import { Note, Submit, Text } from "@/components/ui";
 import { NO_FIELDS, useForm } from "@/hooks/useForm";
 import { useLinkForm } from "@/hooks/useLinkForm";
 import { useT } from "@/hooks/useT";

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { linkRequestSchema } from "@rules/accounts";
 import { AuthCard } from "@/components/accounts/AuthCard";
-import { EmailField, ServerField, Submit } from "@/components/accounts/AuthFields";
-import { Button, Note } from "@/components/ui";
+import { EmailField, ServerField } from "@/components/accounts/AuthFields";
+import { Button, Note, Submit } from "@/components/ui";
 import { useServerForm } from "@/hooks/useAuthForm";
 import { useT } from "@/hooks/useT";
 import { requestLink } from "@/services/session";

@@ -1,7 +1,7 @@
 import { linkSignUpSchema } from "@rules/accounts";
-import { NameField, Submit } from "@/components/accounts/AuthFields";
+import { NameField } from "@/components/accounts/AuthFields";
 import { IncomingLink } from "@/components/accounts/IncomingLink";
-import { Field, Text } from "@/components/ui";
+import { Field, Submit, Text } from "@/components/ui";
 import { NO_FIELDS } from "@/hooks/useForm";
 import { useLinkForm } from "@/hooks/useLinkForm";
 import { useT } from "@/hooks/useT";

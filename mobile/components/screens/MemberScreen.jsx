@@ -1,9 +1,8 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { accessSchema } from "@rules/accounts";
-import { Submit } from "@/components/accounts/AuthFields";
 import { AccessFields } from "@/components/team/AccessFields";
 import { WithTeam } from "@/components/team/WithTeam";
-import { Button, ErrorNote, Screen } from "@/components/ui";
+import { DangerButton, Screen, Submit } from "@/components/ui";
 import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useForm } from "@/hooks/useForm";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
@@ -55,16 +54,9 @@ function MemberForm({ member }) {
 	const leave = useLeaveGuard(form.dirty);
 
 	return (
-		<Screen title={name} subtitle={email} back="/team" footer={<Submit form={form} title={t("common.save")} />}>
+		<Screen title={name} subtitle={email} back="/team" footer={<Submit form={form} />}>
 			<AccessFields control={form.control} orgId={org_id} />
-			<ErrorNote error={removal.error} />
-			<Button
-				variant="danger"
-				icon="person-remove-outline"
-				title={t("team.remove")}
-				busy={removal.busy}
-				onPress={removal.run}
-			/>
+			<DangerButton action={removal} icon="person-remove-outline" title={t("team.remove")} />
 		</Screen>
 	);
 }

@@ -1,6 +1,5 @@
 import { organisationSchema } from "@rules/accounts";
-import { Submit } from "@/components/accounts/AuthFields";
-import { Field, Screen } from "@/components/ui";
+import { Field, Screen, Submit } from "@/components/ui";
 import { useForm } from "@/hooks/useForm";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useT } from "@/hooks/useT";

@@ -4,7 +4,7 @@ import { orderFields } from "@rules/work-orders";
 import { OrderFields } from "@/components/orders/OrderFields";
 import { PhotoStrip } from "@/components/orders/PhotoStrip";
 import { WithOrder } from "@/components/orders/WithOrder";
-import { Button, ErrorNote, Screen } from "@/components/ui";
+import { Screen, Submit } from "@/components/ui";
 import { useDraftPhotos } from "@/hooks/useDraftPhotos";
 import { useForm } from "@/hooks/useForm";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
@@ -67,7 +67,7 @@ function EditOrder({ order }) {
 /** `draft` holds a new order's photos. Those of a saved one are added on its detail. */
 function OrderForm({ title, order, back, draft, save, onSaved }) {
 	const t = useT();
-	const { control, submit, busy, dirty, error } = useForm({
+	const form = useForm({
 		schema: orderFields,
 		defaults: toOrderForm(order),
 		async onSubmit(fields) {
@@ -76,25 +76,19 @@ function OrderForm({ title, order, back, draft, save, onSaved }) {
 			leave(() => onSaved(saved));
 		},
 	});
-	const leave = useLeaveGuard(dirty || draft?.photos.length > 0);
+	const leave = useLeaveGuard(form.dirty || draft?.photos.length > 0);
 
-	const footer = (
-		<>
-			<ErrorNote error={error} title={t("common.saveFailed")} />
-			<Button title={t("common.save")} busy={busy} onPress={submit} />
-		</>
-	);
 	const photos = draft && (
 		<PhotoStrip
 			photos={draft.photos.map((photo) => ({ photo }))}
-			disabled={busy}
+			disabled={form.busy}
 			onAdd={draft.add}
 			onRemove={draft.remove}
 		/>
 	);
 	return (
-		<Screen title={title} back={back} footer={footer}>
-			<OrderFields control={control} order={order} photos={photos} />
+		<Screen title={title} back={back} footer={<Submit form={form} />}>
+			<OrderFields control={form.control} order={order} photos={photos} />
 		</Screen>
 	);
 }

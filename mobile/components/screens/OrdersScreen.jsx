@@ -34,7 +34,7 @@ export function OrdersScreen({ property }) {
 	const empty =
 		filters.length > 0 ? (
 			<EmptyState icon="funnel-outline" title={t("common.noMatches")}>
-				<Button variant="secondary" title={t("orders.clearFilters")} onPress={() => reset()} />
+				<Button variant="secondary" title={t("common.clearFilters")} onPress={() => reset()} />
 			</EmptyState>
 		) : (
 			<NoOrders tab={tab} propertyId={property.id} />

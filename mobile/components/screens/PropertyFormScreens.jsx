@@ -1,8 +1,7 @@
 import { getCalendars } from "expo-localization";
 import { useCallback, useMemo, useState } from "react";
 import { propertySchema } from "@rules/accounts";
-import { Submit } from "@/components/accounts/AuthFields";
-import { ErrorNote, Field, Picker, Screen, SearchPicker } from "@/components/ui";
+import { ErrorNote, Field, Picker, Screen, SearchPicker, Submit } from "@/components/ui";
 import { LANGUAGE_OPTIONS } from "@/constants/languages";
 import { useForm } from "@/hooks/useForm";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
@@ -64,7 +63,7 @@ export function EditPropertyScreen({ property: { id, name, time_zone, default_la
 	const leave = useLeaveGuard(form.dirty);
 
 	return (
-		<Screen title={t("properties.edit")} back="/settings" footer={<Submit form={form} title={t("common.save")} />}>
+		<Screen title={t("properties.edit")} back="/settings" footer={<Submit form={form} />}>
 			<PropertyFields control={form.control} zone={time_zone} />
 		</Screen>
 	);

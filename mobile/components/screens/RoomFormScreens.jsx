@@ -1,9 +1,8 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { roomFields, typedRangeFields } from "@rules/rooms";
-import { Submit } from "@/components/accounts/AuthFields";
 import { WithRoom } from "@/components/rooms/WithRoom";
-import { Button, ErrorNote, Field, Screen, Tray } from "@/components/ui";
+import { DangerButton, Field, Screen, Submit, Tray } from "@/components/ui";
 import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useForm } from "@/hooks/useForm";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
@@ -40,12 +39,7 @@ export function NewRoomsScreen({ property }) {
 	const leave = useLeaveGuard(form.dirty);
 
 	return (
-		<Screen
-			title={t("rooms.add")}
-			subtitle={property.name}
-			back="/rooms"
-			footer={<Submit form={form} title={t("common.save")} />}
-		>
+		<Screen title={t("rooms.add")} subtitle={property.name} back="/rooms" footer={<Submit form={form} />}>
 			<Tray
 				label={t("rooms.add")}
 				options={Object.keys(SCHEMAS).map((value) => ({ value, label: t(`rooms.kinds.${value}`) }))}
@@ -87,21 +81,9 @@ function EditRoom({ room }) {
 	});
 
 	return (
-		<Screen
-			title={t("rooms.edit")}
-			subtitle={t("rooms.one", room)}
-			back="/rooms"
-			footer={<Submit form={form} title={t("common.save")} />}
-		>
+		<Screen title={t("rooms.edit")} subtitle={t("rooms.one", room)} back="/rooms" footer={<Submit form={form} />}>
 			<RoomFields control={form.control} />
-			<Button
-				variant="danger"
-				icon="trash-outline"
-				title={t("rooms.delete")}
-				busy={removal.busy}
-				onPress={removal.run}
-			/>
-			<ErrorNote error={removal.error} />
+			<DangerButton action={removal} icon="trash-outline" title={t("rooms.delete")} />
 		</Screen>
 	);
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { ScheduleFields } from "@/components/maintenance/ScheduleFields";
-import { Button, ErrorNote, ErrorState, Screen, Skeleton } from "@/components/ui";
+import { ErrorState, Screen, Skeleton, Submit } from "@/components/ui";
 import { useForm } from "@/hooks/useForm";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useNumbers } from "@/hooks/useNumbers";
@@ -50,7 +50,7 @@ function EditSchedule({ property, schedule }) {
 function ScheduleForm({ title, property, schedule, save }) {
 	const t = useT();
 	const numbers = useNumbers();
-	const { control, submit, busy, dirty, error } = useForm({
+	const form = useForm({
 		schema: scheduleFormSchema(numbers.language),
 		defaults: toScheduleForm(schedule, numbers),
 		async onSubmit(fields, attempt) {
@@ -59,17 +59,11 @@ function ScheduleForm({ title, property, schedule, save }) {
 			leave(() => goBack(LIST));
 		},
 	});
-	const leave = useLeaveGuard(dirty);
+	const leave = useLeaveGuard(form.dirty);
 
-	const footer = (
-		<>
-			<ErrorNote error={error} title={t("common.saveFailed")} />
-			<Button title={t("common.save")} busy={busy} onPress={submit} />
-		</>
-	);
 	return (
-		<Screen title={title} subtitle={schedule.id && schedule.asset_name} back={LIST} footer={footer}>
-			<ScheduleFields control={control} property={property} schedule={schedule} />
+		<Screen title={title} subtitle={schedule.id && schedule.asset_name} back={LIST} footer={<Submit form={form} />}>
+			<ScheduleFields control={form.control} property={property} schedule={schedule} />
 		</Screen>
 	);
 }

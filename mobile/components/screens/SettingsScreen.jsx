@@ -4,16 +4,17 @@ import { DisplaySettings } from "@/components/settings/DisplaySettings";
 import { SignOutButton } from "@/components/settings/SignOutButton";
 import { Badge, Card, ListRow, Row, Screen, Stack, Text } from "@/components/ui";
 import { SETTINGS_MENU } from "@/constants/settingsMenu";
-import { TAB_ICONS, tabsFor } from "@/constants/tabs";
+import { TAB_ICONS } from "@/constants/tabs";
 import { useT } from "@/hooks/useT";
+import { useTabs } from "@/hooks/useTabs";
 import { useLayout } from "@/hooks/useTheme";
-import { useAccount, useMember, useRole } from "@/stores/account";
+import { useAccount, useMember } from "@/stores/account";
 
 /** One list on a phone; on a wide screen, the menu stands at the side. */
 export function SettingsScreen({ property }) {
 	const t = useT();
-	const { split, wide } = useLayout();
-	const { overflow } = tabsFor(useRole(), wide);
+	const { split } = useLayout();
+	const { overflow } = useTabs();
 	return (
 		<Screen title={t(overflow.length > 0 ? "tabs.more" : "tabs.settings")} width={split ? "page" : "form"}>
 			{overflow.length > 0 && <OtherTabs names={overflow} />}
@@ -38,7 +39,7 @@ export function SettingsScreen({ property }) {
 	);
 }
 
-/** The tabs that a phone's tray has no room for. */
+/** The tabs that the tray has no room for. */
 function OtherTabs({ names }) {
 	const t = useT();
 	return (

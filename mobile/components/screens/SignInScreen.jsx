@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { signInSchema } from "@rules/accounts";
 import { AuthCard } from "@/components/accounts/AuthCard";
-import { EmailField, PasswordField, ServerField, Submit } from "@/components/accounts/AuthFields";
-import { Button, Note } from "@/components/ui";
+import { EmailField, PasswordField, ServerField } from "@/components/accounts/AuthFields";
+import { Button, Note, Submit } from "@/components/ui";
 import { useAuthForm } from "@/hooks/useAuthForm";
 import { useT } from "@/hooks/useT";
 import { useSession } from "@/stores/session";

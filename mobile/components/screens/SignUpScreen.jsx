@@ -1,7 +1,7 @@
 import { signUpSchema } from "@rules/accounts";
 import { AuthCard } from "@/components/accounts/AuthCard";
-import { EmailField, NameField, PasswordField, ServerField, Submit } from "@/components/accounts/AuthFields";
-import { Button, Field } from "@/components/ui";
+import { EmailField, NameField, PasswordField, ServerField } from "@/components/accounts/AuthFields";
+import { Button, Field, Submit } from "@/components/ui";
 import { useAuthForm } from "@/hooks/useAuthForm";
 import { useT } from "@/hooks/useT";
 import { goBack } from "@/utils/navigation";

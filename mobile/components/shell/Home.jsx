@@ -1,9 +1,9 @@
 import { Redirect } from "expo-router";
-import { tabsFor } from "@/constants/tabs";
+import { TABS_OF_ROLE } from "@/constants/tabs";
 import { useRole } from "@/stores/account";
 
 /** Opens the role's first tab, or the property picker until a property is chosen. */
 export function Home() {
 	const role = useRole();
-	return <Redirect href={role ? `/${tabsFor(role).shown[0]}` : "/properties"} />;
+	return <Redirect href={role ? `/${TABS_OF_ROLE[role][0]}` : "/properties"} />;
 }

@@ -1,10 +1,9 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Button, Dialog, Icon, Row, Text } from "@/components/ui";
+import { Dialog, DialogActions, Icon, Row, Text } from "@/components/ui";
 import { TONE_ICONS } from "@/components/ui/Note";
 import { WIDTHS } from "@/constants/tokens";
-import { useT } from "@/hooks/useT";
 import { makeStyles, useTheme } from "@/hooks/useTheme";
 import { useOverlays } from "@/stores/overlays";
 
@@ -43,12 +42,14 @@ function Toast({ toast }) {
 }
 
 function Question({ title, message, action, cancel, danger, answer }) {
-	const t = useT();
 	const actions = (
-		<>
-			<Button grow variant="secondary" title={cancel ?? t("common.cancel")} onPress={() => answer(false)} />
-			<Button grow variant={danger ? "danger" : "primary"} title={action} onPress={() => answer(true)} />
-		</>
+		<DialogActions
+			title={action}
+			variant={danger ? "danger" : "primary"}
+			onPress={() => answer(true)}
+			cancel={cancel}
+			onCancel={() => answer(false)}
+		/>
 	);
 	return (
 		<Dialog title={title} actions={actions} onClose={() => answer(false)}>

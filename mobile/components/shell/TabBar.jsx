@@ -3,12 +3,13 @@ import { ScrollView, View } from "react-native";
 import { AlertBell } from "@/components/alerts/AlertBell";
 import { Icon, Row, Tap, Text } from "@/components/ui";
 import { useTrayStyles } from "@/components/ui/Tray";
-import { TAB_ICONS, tabsFor } from "@/constants/tabs";
+import { TAB_ICONS } from "@/constants/tabs";
 import { TYPE } from "@/constants/tokens";
 import { useKeyboardOpen } from "@/hooks/useKeyboardOpen";
 import { useT } from "@/hooks/useT";
+import { useTabs } from "@/hooks/useTabs";
 import { makeStyles, useLayout } from "@/hooks/useTheme";
-import { useProperty, useRole } from "@/stores/account";
+import { useProperty } from "@/stores/account";
 import { Logo } from "./Logo";
 
 /** The role's tabs: a tray under the thumb on a phone, and beside the property's name on a wider screen. */
@@ -18,7 +19,7 @@ export function TabBar({ state, navigation, insets }) {
 	const tray = useTrayStyles();
 	const { wide } = useLayout();
 	const property = useProperty();
-	const { shown, overflow } = tabsFor(useRole(), wide);
+	const { shown, overflow } = useTabs();
 	const keyboardOpen = useKeyboardOpen();
 	if (!property || (keyboardOpen && !wide)) return null;
 

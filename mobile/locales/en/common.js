@@ -4,6 +4,7 @@ export default {
 		back: "Back",
 		cancel: "Cancel",
 		clear: "Clear",
+		clearFilters: "Clear filters",
 		close: "Close",
 		done: "Done",
 		edit: "Edit",

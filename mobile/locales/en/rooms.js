@@ -71,7 +71,6 @@ export default {
 		},
 		noneOfMine: "No rooms are assigned to you",
 		showUnassigned: "Show unassigned rooms",
-		clearFilters: "Clear filters",
 		failed: "Room %{number} failed inspection",
 		next: "Next: room %{number}",
 	},

@@ -21,7 +21,6 @@ export default {
 			closed: "Closed",
 		},
 		filters: "Filters",
-		clearFilters: "Clear filters",
 		noRoom: "No room",
 		any: "Any",
 		empty: {
@@ -64,7 +63,6 @@ export default {
 		overdue: "Overdue",
 		preventive: "Preventive",
 		unassigned: "Unassigned",
-		roomNumber: "Room %{number}",
 		dueOn: "Due %{when}",
 		closedOn: "Closed %{when}",
 		reportedBy: "Reported by",

@@ -23,7 +23,7 @@ export default {
 		specName: "Nombre de la especificación",
 		specValue: "Valor",
 		removeSpec: "Quitar %{name}",
-		duplicate: "Este número de serie ya está en esta propiedad",
+		duplicate: "Este número de serie ya está en este establecimiento",
 		openDuplicate: "Abrir ese equipo",
 	},
 	specs: {

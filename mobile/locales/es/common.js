@@ -4,6 +4,7 @@ export default {
 		back: "Atrás",
 		cancel: "Cancelar",
 		clear: "Borrar",
+		clearFilters: "Quitar filtros",
 		close: "Cerrar",
 		done: "Listo",
 		edit: "Editar",

@@ -30,7 +30,7 @@ export default {
 		saved: "Plan guardado",
 		empty: "Aún no hay planes preventivos",
 		emptyHint:
-			"Un responsable lo crea para un equipo, y genera una orden de trabajo cada cierto número de días u horas de uso.",
+			"Un gerente lo crea para un equipo, y genera una orden de trabajo cada cierto número de días u horas de uso.",
 		noneOnAsset: "Este equipo no tiene ningún plan.",
 		more: "Ver más planes",
 		task: "Título de la tarea",

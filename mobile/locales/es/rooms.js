@@ -71,7 +71,6 @@ export default {
 		},
 		noneOfMine: "No tienes habitaciones asignadas",
 		showUnassigned: "Ver las no asignadas",
-		clearFilters: "Quitar filtros",
 		failed: "La habitación %{number} no pasó la inspección",
 		next: "Siguiente: habitación %{number}",
 	},

@@ -24,7 +24,7 @@ export default {
 			"Esta dirección ya tiene una cuenta. Escribe su contraseña, o entra con un enlace por correo y vuelve a abrir esta invitación.",
 	},
 	properties: {
-		edit: "Editar propiedad",
+		edit: "Editar establecimiento",
 	},
 	account: {
 		saveName: "Guardar nombre",
@@ -58,15 +58,15 @@ export default {
 		send: "Enviar invitación",
 		role: "Rol",
 		roleHints: {
-			admin: "Puede hacerlo todo, en todas las propiedades, y gestiona el equipo.",
-			manager: "Gestiona habitaciones, órdenes, equipos, mantenimiento e informes.",
+			admin: "Puede hacerlo todo, en todos los establecimientos, y gestiona el equipo.",
+			manager: "Gestiona habitaciones, órdenes, equipos, planes preventivos e informes.",
 			inspector: "Aprueba o rechaza las habitaciones limpias.",
 			housekeeper: "Limpia habitaciones y las envía a inspección.",
 			technician: "Realiza las órdenes asignadas y escanea equipos.",
 		},
-		allProperties: "Todas las propiedades",
-		noProperties: "Ninguna propiedad",
-		noAccessHint: "Si no marcas ninguna, esta persona no podrá abrir ninguna propiedad.",
+		allProperties: "Todos los establecimientos",
+		noProperties: "Ningún establecimiento",
+		noAccessHint: "Si no marcas ninguno, esta persona no podrá abrir ningún establecimiento.",
 		delivery: {
 			sent: "La invitación se envió a %{email}.",
 			outbox: "Este servidor no está configurado para enviar correo. Haz llegar tú el enlace a %{email}.",
@@ -99,7 +99,7 @@ export default {
 		last_admin: "Una organización necesita un administrador. Nombra antes a otra persona",
 	},
 	fieldErrors: {
-		unknown_property: "Elige propiedades de esta organización",
+		unknown_property: "Elige establecimientos de esta organización",
 		not_current: "Esta no es tu contraseña actual",
 	},
 };

@@ -21,7 +21,6 @@ export default {
 			closed: "Cerradas",
 		},
 		filters: "Filtros",
-		clearFilters: "Quitar filtros",
 		noRoom: "Ninguna",
 		any: "Cualquiera",
 		empty: {
@@ -64,7 +63,6 @@ export default {
 		overdue: "Atrasada",
 		preventive: "Preventiva",
 		unassigned: "Sin asignar",
-		roomNumber: "Habitación %{number}",
 		dueOn: "Vence el %{when}",
 		closedOn: "Cerrada el %{when}",
 		reportedBy: "Informada por",
@@ -87,7 +85,7 @@ export default {
 		photos: {
 			title: "Fotos (%{used} de %{limit})",
 			one: "Foto %{number}",
-			take: "Hacer foto",
+			take: "Tomar foto",
 			choose: "Añadir foto",
 			remove: "Quitar la foto %{number}",
 			notSent: "Sin enviar",

@@ -28,7 +28,7 @@ export default {
 		switch: "Changer d’établissement",
 		create: "Créer un établissement",
 		new: "Nouvel établissement",
-		empty: "Aucun établissement",
+		empty: "Aucun établissement pour l’instant",
 		emptyAdmin: "Ajoutez votre premier hôtel pour commencer.",
 		emptyStaff: "Demandez à votre administrateur l’accès à un établissement.",
 		name: "Nom",

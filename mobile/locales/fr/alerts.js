@@ -35,7 +35,7 @@ export default {
 			wo_assigned: "Travail attribué",
 			wo_updated: "Intervention mise à jour",
 			inspection_requested: "Inspection demandée",
-			room_status_changed: "Changement d’état d’une chambre",
+			room_status_changed: "Changement de statut d’une chambre",
 		},
 		hints: {
 			wo_created: "Personne n’est averti d’une intervention sans avoir le droit de la voir.",

@@ -4,6 +4,7 @@ export default {
 		back: "Retour",
 		cancel: "Annuler",
 		clear: "Effacer",
+		clearFilters: "Effacer les filtres",
 		close: "Fermer",
 		done: "Terminé",
 		edit: "Modifier",

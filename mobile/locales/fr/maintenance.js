@@ -18,7 +18,7 @@ export default {
 		keep: "Le garder",
 		voidTitle: "Annuler le relevé de %{hours} h ?",
 		voidMessage:
-			"Le compteur et ses plans reviennent au relevé précédent. L’ordre de travail qu’il a déclenché est annulé, sauf s’il est commencé.",
+			"Le compteur et ses plans reviennent au relevé précédent. L’intervention qu’il a déclenchée est annulée, sauf si elle est commencée.",
 		voided: "Annulé",
 	},
 	schedules: {
@@ -30,7 +30,7 @@ export default {
 		saved: "Plan enregistré",
 		empty: "Aucun plan préventif",
 		emptyHint:
-			"Un responsable en crée un pour un équipement : il déclenche un ordre de travail selon les jours ou les heures de marche.",
+			"Un responsable en crée un pour un équipement : il déclenche une intervention selon les jours ou les heures de marche.",
 		noneOnAsset: "Cet équipement n’a aucun plan.",
 		more: "Voir plus de plans",
 		task: "Titre de la tâche",
@@ -44,11 +44,11 @@ export default {
 		hoursHint: "Un nouveau plan compte à partir du relevé actuel de l’équipement.",
 		nextDue: "Prochaine échéance",
 		assignee: "Intervenant par défaut",
-		activeField: "Actif : créer les ordres à l’échéance",
+		activeField: "Actif : créer les interventions à l’échéance",
 		states: {
 			active: "Actif",
 			paused: "En pause",
-			waiting: "Ordre en cours",
+			waiting: "Intervention ouverte",
 		},
 		everyDays: {
 			one: "Tous les jours",
@@ -61,15 +61,15 @@ export default {
 		hourly: "Vérifiés toutes les heures",
 		run: "Vérifier",
 		raised: {
-			one: "1 ordre de travail créé",
-			other: "%{count} ordres de travail créés",
+			one: "1 intervention créée",
+			other: "%{count} interventions créées",
 		},
-		nothingDue: "Aucun nouvel ordre à créer",
+		nothingDue: "Aucune nouvelle intervention à créer",
 		runFailed: "Plans en échec : %{failed}",
 	},
 	errors: {
 		not_latest_reading: "Seul le dernier relevé peut être annulé",
-		schedule_has_open_order: "Ce plan a déjà un ordre de travail en cours",
+		schedule_has_open_order: "Ce plan a déjà une intervention ouverte",
 	},
 	fieldErrors: {
 		not_a_number: "Saisissez un nombre comme 1510 ou 1510,5",

@@ -49,7 +49,7 @@ export default {
 		whatGoes:
 			"Ce qui disparaît : vos nom, adresse e-mail, numéro de téléphone, alertes et accès à toutes les organisations, ainsi que le travail non envoyé de cet appareil. C’est irréversible.",
 		whatStays:
-			"Ce qui reste : les ordres de travail, commentaires, photos et l’historique des chambres que vous avez ajoutés, sous le nom « %{former} ».",
+			"Ce qui reste : les interventions, commentaires, photos et l’historique des chambres que vous avez ajoutés, sous le nom « %{former} ».",
 		deleteAction: "Supprimer",
 		deleted: "Votre compte a été supprimé",
 	},
@@ -61,7 +61,7 @@ export default {
 		role: "Rôle",
 		roleHints: {
 			admin: "Peut tout faire, dans tous les établissements, et gère l’équipe.",
-			manager: "Gère les chambres, les interventions, les équipements, les plannings et les rapports.",
+			manager: "Gère les chambres, les interventions, les équipements, les plans préventifs et les rapports.",
 			inspector: "Valide ou refuse les chambres nettoyées.",
 			housekeeper: "Nettoie les chambres et les envoie en inspection.",
 			technician: "Réalise les interventions attribuées et scanne les équipements.",

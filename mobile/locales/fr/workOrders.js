@@ -21,7 +21,6 @@ export default {
 			closed: "Fermées",
 		},
 		filters: "Filtres",
-		clearFilters: "Effacer les filtres",
 		noRoom: "Aucune",
 		any: "Tout",
 		empty: {
@@ -64,7 +63,6 @@ export default {
 		overdue: "En retard",
 		preventive: "Préventive",
 		unassigned: "Non attribuée",
-		roomNumber: "Chambre %{number}",
 		dueOn: "Pour le %{when}",
 		closedOn: "Fermée le %{when}",
 		reportedBy: "Signalée par",
