@@ -40,7 +40,7 @@ export const PALETTES = {
 		accentStart: "#B45309",
 		accentEnd: "#92400E",
 		onAccent: "#FFFFFF",
-		info: "#0369A1",
+		info: "#075985",
 		warning: "#92400E",
 		review: "#6D28D9",
 		success: "#046C4E",

@@ -6,7 +6,7 @@ import { WithAsset } from "@/components/assets/WithAsset";
 import { AssetMeter } from "@/components/maintenance/AssetMeter";
 import { AssetSchedules } from "@/components/maintenance/AssetSchedules";
 import { AssetOrders } from "@/components/orders/AssetOrders";
-import { Button, Screen, Section, ZoomablePhoto } from "@/components/ui";
+import { IconButton, Screen, Section, ZoomablePhoto } from "@/components/ui";
 import { useT } from "@/hooks/useT";
 import { orderedSpecs, specLabel } from "@/utils/assetForm";
 
@@ -18,7 +18,11 @@ function AssetDetail({ asset }) {
 	const t = useT();
 	const specs = orderedSpecs(asset.specs).map(([key, value]) => [specLabel(t, key), value]);
 	const edit = (
-		<Button variant="secondary" title={t("common.edit")} onPress={() => router.push(`/equipment/${asset.id}/edit`)} />
+		<IconButton
+			icon="create-outline"
+			label={t("common.edit")}
+			onPress={() => router.push(`/equipment/${asset.id}/edit`)}
+		/>
 	);
 	return (
 		<Screen title={asset.name} back="/equipment" actions={edit}>

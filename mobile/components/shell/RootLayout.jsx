@@ -24,7 +24,8 @@ export function RootLayout() {
 	const signedIn = useSession((state) => Boolean(state.session));
 	const needsPassword = useAccount((state) => Boolean(state.me?.password_required));
 
-	useEffect(() => void restoreSession(), []);
+	// A jump in the browser's history can mount this again, and a second restore would cancel the calls in flight.
+	useEffect(() => void (ready || restoreSession()), [ready]);
 	useEffect(() => (ready ? watchConnection() : undefined), [ready]);
 	useEffect(() => describePage({ language, mode, background: colors.page }), [language, mode, colors]);
 

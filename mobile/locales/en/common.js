@@ -1,6 +1,5 @@
 export default {
 	common: {
-		add: "Add",
 		back: "Back",
 		cancel: "Cancel",
 		clear: "Clear",

@@ -1,6 +1,5 @@
 export default {
 	common: {
-		add: "Añadir",
 		back: "Atrás",
 		cancel: "Cancelar",
 		clear: "Borrar",

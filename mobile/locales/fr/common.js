@@ -1,6 +1,5 @@
 export default {
 	common: {
-		add: "Ajouter",
 		back: "Retour",
 		cancel: "Annuler",
 		clear: "Effacer",
