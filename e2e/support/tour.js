@@ -53,7 +53,9 @@ async function hireWithWork(server, { property, manager }, role, language) {
 	const { members } = await user.get("/me");
 	await manager.post("/work-orders", { property_id: property.id, title: "Torn curtain", assignee_id: members[0].id });
 	if (role === "housekeeper") {
-		await server.db.owner.query(sql`update rooms set assigned_to = ${members[0].id} where floor = 1`);
+		await server.db.owner.query(
+			sql`update rooms set assigned_to = ${members[0].id} where property_id = ${property.id} and floor = 1`,
+		);
 	}
 	return user;
 }
