@@ -30,7 +30,7 @@ test("check 1, New Admin setup: a property and rooms 101–105 give five Ready r
 	expect(await app.button(/^Room 10[1-5], Ready$/).count()).toBe(5);
 });
 
-test("check 2, Turnover path: the housekeeper's move is seen live in the inspector's browser", async () => {
+test("a housekeeper's move is seen live in the inspector's browser", async () => {
 	const housekeeper = await server.hire(property, "housekeeper");
 	await storeRoom(server, property, { number: "101", status: "turning", assigned_to: housekeeper.memberId });
 	const watching = await browser.openAs(await server.hire(property, "inspector"), property);
