@@ -26,13 +26,17 @@ function requireLastingData({ dataDir }) {
 
 /** Reads a whole backup, which finds any damage. `lostPhotos` counts the photos that have a row and no file. */
 async function inspect(file) {
-	const summary = { photos: 0, lostPhotos: 0 };
+	const photoRows = [];
+	let schemaVersion;
+	let photos = 0;
 	for await (const { manifest, table, json, key } of readArchive(file)) {
-		if (manifest) summary.schemaVersion = manifest.schema_version;
-		if (table === "photos") summary.lostPhotos += JSON.parse(json).length;
-		if (key) summary.photos += 1;
+		if (manifest) schemaVersion = manifest.schema_version;
+		if (table === "photos") photoRows.push(json);
+		if (key) photos += 1;
 	}
-	return { ...summary, lostPhotos: summary.lostPhotos - summary.photos };
+	// Parsed only now, since the checksum comes at the end of the file.
+	const listed = photoRows.reduce((count, json) => count + JSON.parse(json).length, 0);
+	return { schemaVersion, photos, lostPhotos: listed - photos };
 }
 
 /** Writes a backup beside its place, reads it back, and only then gives it its name. */
