@@ -47,3 +47,6 @@ beforeEach(async () => {
 	resetPhone();
 	resetServer();
 });
+
+// The preset's 750 points would put some tabs under More. A tablet has room for them all.
+require("react-native").Dimensions.set({ window: { width: 1366, height: 1024, scale: 2, fontScale: 1 } });
