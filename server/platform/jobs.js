@@ -16,7 +16,7 @@ export function createJobs(db, log) {
 	const wakeUps = new EventEmitter().setMaxListeners(0);
 	const workers = [];
 	const statements = new Set();
-	let closing = false;
+	const closing = new AbortController();
 
 	function executeSql(text, values) {
 		const statement = db.owner.script(text, values).finally(() => statements.delete(statement));
@@ -41,7 +41,7 @@ export function createJobs(db, log) {
 	}
 
 	async function work(name) {
-		while (!closing) {
+		while (!closing.signal.aborted) {
 			// Listening starts before the fetch, so that a job added during it is not left until the next poll.
 			const rest = new AbortController();
 			const woken = once(wakeUps, name, { signal: rest.signal }).catch(() => {});
@@ -71,6 +71,8 @@ export function createJobs(db, log) {
 	}
 
 	return {
+		/** Aborts when the server is stopping. A handler with a long backlog leaves the rest for the next start. */
+		closing: closing.signal,
 		/**
 		 * Names the handler of a queue. A job that throws or is cut off runs again, so a handler must be safe to repeat.
 		 * With `cron` it also runs on that schedule (UTC), and once at each start to catch up.
@@ -86,7 +88,7 @@ export function createJobs(db, log) {
 		},
 		/** Lets the jobs under way finish, and pg-boss's own statements too. */
 		async close() {
-			closing = true;
+			closing.abort();
 			for (const name of queues.keys()) wakeUps.emit(name);
 			await Promise.all(workers);
 			await boss.stop({ graceful: false });

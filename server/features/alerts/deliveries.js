@@ -51,8 +51,8 @@ async function deliver(db, services, log, delivery) {
 }
 
 /** `services` has a PushService as `push` and an SmsService as `sms`. */
-export async function sendDueDeliveries(db, services, log) {
-	for (let batch; (batch = await claimDue(db.owner)).length > 0;) {
+export async function sendDueDeliveries(db, services, log, closing) {
+	for (let batch; !closing?.aborted && (batch = await claimDue(db.owner)).length > 0;) {
 		for (const delivery of batch) await deliver(db, services, log, delivery);
 	}
 }

@@ -133,3 +133,9 @@ describe("with the jobs stopped", () => {
 		expect(sentTo("push", hotel.technician)).toHaveLength(1);
 	});
 });
+
+test("a server that is stopping claims no more deliveries", async () => {
+	const owner = { rows: vi.fn(), query: vi.fn() };
+	await sendDueDeliveries({ owner }, {}, server.app.log, AbortSignal.abort());
+	expect([...owner.rows.mock.calls, ...owner.query.mock.calls]).toEqual([]);
+});

@@ -21,7 +21,7 @@ export async function alerts(app) {
 	const services = { push: localPushService(db, log), sms: localSmsService(db, log) };
 
 	// The schedule picks up retries, and whatever a restore or a crash left without a job.
-	jobs.define("alert-deliveries", () => sendDueDeliveries(db, services, log), { cron: "* * * * *" });
+	jobs.define("alert-deliveries", () => sendDueDeliveries(db, services, log, jobs.closing), { cron: "* * * * *" });
 	jobs.define("alert-pruning", () => pruneAlerts(db), { cron: "7 3 * * *" });
 
 	for (const routes of [inboxRoutes, ruleRoutes, deviceRoutes, localSmsRoutes]) await app.register(routes);
