@@ -8,8 +8,7 @@ import { prepareTour, takeTour } from "./support/tour.js";
 const SMALL_PHONE = { width: 360, height: 740 };
 const PATIENCE = { timeout: 600_000 };
 
-// The sample hotel is made for the embedded engine.
-const { server, mock } = await useMockedServer({ DATABASE_URL: undefined });
+const { server, mock } = await useMockedServer();
 const browser = useBrowser(server, { camera: boiler.photo });
 let hotel;
 beforeAll(async () => void (hotel = await prepareTour(server)));

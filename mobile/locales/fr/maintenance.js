@@ -13,13 +13,13 @@ export default {
 		correct: "Corriger",
 		saveAnyway: "Enregistrer quand même",
 		earlier: "Voir les relevés précédents",
-		void: "Annuler",
-		voidReading: "Annuler le relevé",
+		void: "Invalider",
+		voidReading: "Invalider le relevé",
 		keep: "Le garder",
-		voidTitle: "Annuler le relevé de %{hours} h ?",
+		voidTitle: "Invalider le relevé de %{hours} h ?",
 		voidMessage:
 			"Le compteur et ses plans reviennent au relevé précédent. L’intervention qu’il a déclenchée est annulée, sauf si elle est commencée.",
-		voided: "Annulé",
+		voided: "Invalidé",
 	},
 	schedules: {
 		title: "Plans préventifs",
