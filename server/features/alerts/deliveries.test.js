@@ -136,6 +136,6 @@ describe("with the jobs stopped", () => {
 
 test("a server that is stopping claims no more deliveries", async () => {
 	const owner = { rows: vi.fn(), query: vi.fn() };
-	await sendDueDeliveries({ owner }, {}, server.app.log, AbortSignal.abort());
+	await sendDueDeliveries({ owner }, {}, console, AbortSignal.abort());
 	expect([...owner.rows.mock.calls, ...owner.query.mock.calls]).toEqual([]);
 });
