@@ -12,6 +12,13 @@ async function administer(statement) {
 	await client.query(statement).finally(() => client.end());
 }
 
+/** `with (force)` fails when autovacuum is at work there, since only a superuser may end it. A plain drop stops it. */
+async function dropDatabase(name) {
+	await administer(`
+		select pg_terminate_backend(pid, 30000) from pg_stat_activity where datname = '${name}' and usename = current_user`);
+	await administer(`drop database ${name}`);
+}
+
 /** An empty database on the engine under test: `env` points a server at it, and `drop` removes it. */
 export async function createTestDatabase() {
 	if (!ON_POSTGRES) return { env: {}, drop() {} };
@@ -19,5 +26,5 @@ export async function createTestDatabase() {
 	await administer(`create database ${name}`);
 	const url = new URL(SERVER_URL);
 	url.pathname = name;
-	return { env: { DATABASE_URL: url.href }, drop: () => administer(`drop database ${name} with (force)`) };
+	return { env: { DATABASE_URL: url.href }, drop: () => dropDatabase(name) };
 }
