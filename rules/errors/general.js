@@ -8,7 +8,7 @@ export const errors = {
 	too_many_requests: [429, "Too many requests. Wait a minute and try again"],
 	idempotency_key_reused: [409, "This Idempotency-Key was already used for a different call"],
 	server_error: [500, "The server could not finish the request"],
-	unavailable: [503, "The database cannot be reached. Try again shortly"],
+	unavailable: [503, "The database is busy or cannot be reached. Try again shortly"],
 
 	// Accounts
 	wrong_password: [401, "Wrong e-mail address or password"],

@@ -1,5 +1,6 @@
 import sql from "sql-template-tag";
 import { expect, test, vi } from "vitest";
+import { ON_POSTGRES } from "../../testing/database.js";
 import { useServer } from "../../testing/server.js";
 
 const server = useServer();
@@ -59,4 +60,17 @@ test("a notification is heard after its commit, and never after a rollback", asy
 	await expect(server.db.asOwner((tx) => tx.query("notify test_channel, 'lost'; select 1 / 0"))).rejects.toThrow();
 	await server.db.asOwner((tx) => tx.query("notify test_channel, 'kept'"));
 	await expect.poll(() => onMessage.mock.calls).toEqual([["kept"]]);
+});
+
+test.runIf(ON_POSTGRES)("the loser of a deadlock is told to try again", async () => {
+	let holders = 0;
+	const lockBoth = (first, second) =>
+		server.db.asOwner(async (tx) => {
+			await tx.query(sql`select pg_advisory_xact_lock(${first})`);
+			holders += 1;
+			await vi.waitUntil(() => holders === 2, 20_000);
+			await tx.query(sql`select pg_advisory_xact_lock(${second})`);
+		});
+	const results = await Promise.allSettled([lockBoth(1, 2), lockBoth(2, 1)]);
+	expect(results.flatMap(({ reason }) => reason?.code ?? [])).toEqual(["unavailable"]);
 });

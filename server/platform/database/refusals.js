@@ -7,7 +7,8 @@ const CODE_OF_SQLSTATE = [
 	[/^42501$/, "not_allowed"],
 	[/^23503$/, "not_found"],
 	[/^(22|23502|23514)/, "invalid_input"],
-	[/^(08|57P)/, "unavailable"],
+	// A lost connection, a deadlock or a shutdown: nothing was saved, and the same call may work later.
+	[/^(08|40P01|57P)/, "unavailable"],
 ];
 
 /**
