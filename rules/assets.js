@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { id, optionalText, requiredText, text } from "./fields.js";
 import { LIMITS } from "./limits.js";
+import { meterHours } from "./maintenance.js";
 
 /** A scanned field at or above this confidence is sure; the form asks the user to check any other. */
 export const SURE = 0.8;
@@ -71,7 +72,10 @@ export const assetFields = z.object({
 	specs: specs.optional(),
 });
 
-export const newAssetSchema = assetFields.extend({
+/** An `hour_meter` is logged as a reading, under the same rules as any other. */
+export const assetChanges = assetFields.extend({ hour_meter: meterHours.nullish() });
+
+export const newAssetSchema = assetChanges.extend({
 	property_id: id,
 	scan_confidence: z.number().min(0).max(1).nullish(),
 });

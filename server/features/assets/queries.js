@@ -1,5 +1,5 @@
 import sql from "sql-template-tag";
-import { insertRow, selectPage } from "../../platform/database/statements.js";
+import { insertRow, selectPage, updateRow } from "../../platform/database/statements.js";
 import { AppError } from "../../platform/errors.js";
 import { hasRole, requireRole } from "../properties/access.js";
 
@@ -18,9 +18,23 @@ export async function requireAssetRole(tx, id, roles) {
 	return asset;
 }
 
-export async function createAsset(tx, fields) {
+/** Logs `hours` as a reading, unless the meter already shows it, as when a client sends back a record that it read. */
+async function setMeter(tx, id, hours) {
+	await tx.query(sql`
+		select record_reading(id, ${hours}, false) from assets where id = ${id} and hour_meter is distinct from ${hours}`);
+	return id;
+}
+
+export async function createAsset(tx, { hour_meter, ...fields }) {
 	await requireRole(tx, fields.property_id, MAINTAINERS);
-	return insertRow(tx, "assets", fields);
+	const id = await insertRow(tx, "assets", fields);
+	return typeof hour_meter === "number" ? setMeter(tx, id, hour_meter) : id;
+}
+
+export async function changeAsset(tx, id, { hour_meter, ...changes }) {
+	const hasReading = typeof hour_meter === "number";
+	if (!hasReading || Object.keys(changes).length > 0) await updateRow(tx, "assets", id, changes);
+	return hasReading ? setMeter(tx, id, hour_meter) : id;
 }
 
 const WHOLE = { columns: COLUMNS, from: sql`assets` };

@@ -1,9 +1,8 @@
 import { z } from "zod";
-import { assetFields, newAssetSchema } from "../../../rules/assets.js";
+import { assetChanges, newAssetSchema } from "../../../rules/assets.js";
 import { id, optionalText } from "../../../rules/fields.js";
-import { updateRow } from "../../platform/database/statements.js";
 import { idParams, listOf, propertyPageQuery, timestamp } from "../../platform/http/schemas.js";
-import { createAsset, listAssets, loadAsset } from "./queries.js";
+import { changeAsset, createAsset, listAssets, loadAsset } from "./queries.js";
 
 export const Asset = z.object({
 	id,
@@ -44,7 +43,7 @@ export async function assetRoutes(app) {
 	});
 
 	app.patch("/assets/:id", {
-		schema: { summary: "Edit an asset", params: idParams, body: assetFields.partial(), response: { 200: Asset } },
-		handler: (request) => request.write((tx) => updateRow(tx, "assets", request.params.id, request.body), loadAsset),
+		schema: { summary: "Edit an asset", params: idParams, body: assetChanges.partial(), response: { 200: Asset } },
+		handler: (request) => request.write((tx) => changeAsset(tx, request.params.id, request.body), loadAsset),
 	});
 }

@@ -31,6 +31,19 @@ test("on an asset that was never read, it starts from the first reading", async 
 	expect(await countsFrom(waiting)).toBeNull();
 });
 
+test("an hour_meter sent with an asset is a reading like any other", async () => {
+	const { admin, property } = hotel;
+	const added = await admin.post("/assets", { property_id: property.id, name: "Pump", hour_meter: 80 });
+	expect(added.hour_meter).toBe(80);
+
+	const path = `/assets/${machine.asset.id}`;
+	await admin.patch(path, { name: "Boiler 2", hour_meter: 1000 });
+	expect(await admin.patch(path, { hour_meter: 1510 })).toMatchObject({ name: "Boiler 2", hour_meter: 1510 });
+	expect((await admin.call("PATCH", path, { hour_meter: 900 })).body.fields[0].code).toBe("reading_lower");
+	expect((await admin.get(`${path}/readings`)).items.map(({ hours }) => hours)).toEqual([1510, 1000]);
+	expect(await statuses()).toEqual(["open"]);
+});
+
 test.each(["completed", "cancelled"])("the next order waits until the last is %s", async (end) => {
 	await machine.read(1500);
 	await machine.read(3200);
