@@ -4,7 +4,7 @@ import { ROLES } from "../../../rules/accounts.js";
 import { ALERT_CHANNELS, ALERT_EVENTS, ruleChangeSchema, ruleSchema } from "../../../rules/alerts.js";
 import { id } from "../../../rules/fields.js";
 import { updateRow } from "../../platform/database/statements.js";
-import { idParams, listOf, wholeList } from "../../platform/http/schemas.js";
+import { idParams, listOf, pageOf } from "../../platform/http/schemas.js";
 import { administeredOrganisation } from "../accounts/queries.js";
 import { organisationQuery } from "../team/schemas.js";
 
@@ -20,9 +20,9 @@ const RULES = sql`select id, org_id, event, roles::text[], channels::text[] from
 
 const loadRule = (tx, ruleId) => tx.one(sql`${RULES} where id = ${ruleId}`);
 
-async function listRules(tx, { org_id }) {
+async function listRules(tx, { org_id, ...page }) {
 	const orgId = await administeredOrganisation(tx, org_id);
-	return wholeList(await tx.rows(sql`${RULES} where org_id = ${orgId} order by event`));
+	return pageOf(await tx.rows(sql`${RULES} where org_id = ${orgId} order by event`), page);
 }
 
 /** An organisation has exactly one rule for each event, so a new one takes the place of the old. */

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { LANGUAGES, propertySchema, ROLES } from "../../../rules/accounts.js";
 import { id } from "../../../rules/fields.js";
 import { insertRow, updateRow } from "../../platform/database/statements.js";
-import { idParams, listOf, wholeList } from "../../platform/http/schemas.js";
+import { idParams, listOf, pageOf, shortListQuery, wholeList } from "../../platform/http/schemas.js";
 import { administeredOrganisation } from "../accounts/queries.js";
 import { requireRole } from "./access.js";
 
@@ -25,16 +25,22 @@ async function createProperty(tx, fields) {
 	return insertRow(tx, "properties", { ...fields, org_id: await administeredOrganisation(tx, fields.org_id) });
 }
 
-async function listColleagues(tx, propertyId) {
-	await requireRole(tx, propertyId);
-	return wholeList(await tx.rows(sql`select * from colleagues(${propertyId}) order by folded(name), id`));
+const listProperties = async (tx, page) =>
+	pageOf(await tx.rows("select * from properties order by natural_order(name), id"), page);
+
+async function listColleagues(tx, { property_id, ...page }) {
+	await requireRole(tx, property_id);
+	return pageOf(await tx.rows(sql`select * from colleagues(${property_id}) order by folded(name), id`), page);
 }
 
 export async function propertyRoutes(app) {
 	app.get("/properties", {
-		schema: { summary: "The properties that the user can open", response: { 200: listOf(Property) } },
-		handler: (request) =>
-			request.read((tx) => tx.rows("select * from properties order by natural_order(name), id")).then(wholeList),
+		schema: {
+			summary: "The properties that the user can open",
+			querystring: shortListQuery,
+			response: { 200: listOf(Property) },
+		},
+		handler: (request) => request.read((tx) => listProperties(tx, request.query)),
 	});
 
 	app.post("/properties", {
@@ -56,10 +62,10 @@ export async function propertyRoutes(app) {
 	app.get("/colleagues", {
 		schema: {
 			summary: "The staff of a property, by name and role",
-			querystring: z.object({ property_id: id }),
+			querystring: shortListQuery.extend({ property_id: id }),
 			response: { 200: listOf(Colleague) },
 		},
-		handler: (request) => request.read((tx) => listColleagues(tx, request.query.property_id)),
+		handler: (request) => request.read((tx) => listColleagues(tx, request.query)),
 	});
 
 	app.get("/time-zones", {

@@ -2,7 +2,7 @@ import sql from "sql-template-tag";
 import { z } from "zod";
 import { inviteSchema } from "../../../rules/accounts.js";
 import { deleteRow } from "../../platform/database/statements.js";
-import { idParams, listOf, NO_CONTENT, wholeList } from "../../platform/http/schemas.js";
+import { idParams, listOf, NO_CONTENT, pageOf } from "../../platform/http/schemas.js";
 import { hashToken, newToken } from "../../platform/tokens.js";
 import { inviteLetter, languageOf, linkTo } from "../accounts/letters.js";
 import { administeredOrganisation } from "../accounts/queries.js";
@@ -16,10 +16,11 @@ const SentInvite = Invite.extend({
 
 const COLUMNS = sql`i.id, i.org_id, i.email, i.role, i.property_ids, i.expires_at`;
 
-async function listInvites(tx, { org_id }) {
+async function listInvites(tx, { org_id, ...page }) {
 	const orgId = await administeredOrganisation(tx, org_id);
-	return wholeList(
+	return pageOf(
 		await tx.rows(sql`select ${COLUMNS} from invites i where org_id = ${orgId} and expires_at > now() order by email`),
+		page,
 	);
 }
 

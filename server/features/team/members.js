@@ -1,14 +1,15 @@
 import sql from "sql-template-tag";
 import { accessSchema } from "../../../rules/accounts.js";
 import { AppError } from "../../platform/errors.js";
-import { idParams, listOf, NO_CONTENT, wholeList } from "../../platform/http/schemas.js";
+import { idParams, listOf, NO_CONTENT, pageOf } from "../../platform/http/schemas.js";
 import { administeredOrganisation } from "../accounts/queries.js";
 import { organisationQuery, TeamMember } from "./schemas.js";
 
-async function listMembers(tx, { org_id }) {
+async function listMembers(tx, { org_id, ...page }) {
 	const orgId = await administeredOrganisation(tx, org_id);
-	return wholeList(
+	return pageOf(
 		await tx.rows(sql`select * from administered_members() where org_id = ${orgId} order by folded(name), id`),
+		page,
 	);
 }
 

@@ -1,9 +1,9 @@
 import { z } from "zod";
 import { ROLES } from "../../../rules/accounts.js";
 import { id } from "../../../rules/fields.js";
-import { timestamp } from "../../platform/http/schemas.js";
+import { shortListQuery, timestamp } from "../../platform/http/schemas.js";
 
-export const organisationQuery = z.object({ org_id: id.optional() });
+export const organisationQuery = shortListQuery.extend({ org_id: id.optional() });
 
 const Place = z.object({ id, org_id: id, email: z.string(), role: z.enum(ROLES), property_ids: z.array(id) });
 
