@@ -73,12 +73,14 @@ export async function openEmbeddedEngine(dataDir, clientOptions) {
 		database: "postgres",
 		ssl: false,
 		max: 1,
+		pipeline: true,
 		idleTimeoutMillis: 0,
 		stream: () => new WorkerSocket(worker),
 	});
 
 	return {
 		pool,
+		isPipelined: true,
 		takingTurns: (work) => work(),
 		async listen(channel, { onMessage }) {
 			const client = await pool.connect();

@@ -38,7 +38,7 @@ function queriesOn(query) {
  * the embedded engine has one connection, so a second transaction would wait for ever.
  */
 export async function openDatabase({ databaseUrl, dataDir }) {
-	const { pool, listen, takingTurns, close } = await (databaseUrl
+	const { pool, isPipelined, listen, takingTurns, close } = await (databaseUrl
 		? openPostgresEngine(databaseUrl, { types })
 		: openEmbeddedEngine(dataDir, { types }));
 
@@ -67,14 +67,27 @@ export async function openDatabase({ databaseUrl, dataDir }) {
 			}),
 		);
 
-	const transaction = (opening, work) =>
-		withRollback(async (query) => {
-			await query(opening);
-			const result = await work(queriesOn(query));
-			const { command } = await query("commit");
-			if (command !== "COMMIT") throw new Error("The transaction was rolled back: a failed statement was ignored");
-			return result;
+	/**
+	 * Sends a statement, and gives the promise of its `answer`. A pipelined engine runs statements in the order sent, so
+	 * the next need not wait for this one, and the engine does not stand idle between them.
+	 */
+	async function send(query, statement) {
+		const answer = query(statement);
+		if (isPipelined) answer.catch(() => {});
+		else await answer;
+		return { answer };
+	}
+
+	async function transaction(opening, work) {
+		const { result, commit } = await withRollback(async (query) => {
+			const opened = await send(query, opening);
+			const inside = async (...statement) => (await Promise.all([opened.answer, query(...statement)]))[1];
+			return { result: await work(queriesOn(inside)), commit: await send(inside, "commit") };
 		});
+		const { command } = await commit.answer;
+		if (command !== "COMMIT") throw new Error("The transaction was rolled back: a failed statement was ignored");
+		return result;
+	}
 
 	return {
 		asUser: (userId, work) =>
