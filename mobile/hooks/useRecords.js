@@ -22,7 +22,9 @@ export function useRecordList(store, filters) {
 
 	const items = useMemo(() => {
 		const saved = list ? list.ids.map((id) => records[id]) : store.select(Object.values(records), query);
-		return [...store.select(pending, query), ...saved];
+		const waiting = store.select(pending, query);
+		// After a lost reply the server lists a record that is still pending here, where its photos are.
+		return [...waiting, ...saved.filter(({ id }) => !waiting.some((record) => record.id === id))];
 	}, [list, records, pending, store, query]);
 	const loadMore = () => store.loadMore(query).catch((failure) => toast(errorText(t, failure), "danger"));
 

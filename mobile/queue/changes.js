@@ -26,12 +26,12 @@ export const moveChange = (id, room, { to, note }) => ({
 	shown: { id: room.id, property_id: room.property_id, number: room.number, from: room.status },
 });
 
-/** A new order or asset. */
+/** A new order or asset. It is saved under the change's id, so a list knows it even if the reply is lost. */
 export const recordChange = (id, kind, body, { photos = [], shown } = {}) => ({
 	id,
 	kind,
 	path: RECORDS[kind].path,
-	body,
+	body: { ...body, id },
 	photos,
 	shown,
 });
@@ -78,11 +78,10 @@ export function withMoves(rooms, changes) {
 	return moves.size ? rooms.map((room) => moves.get(room.id)?.reduce(withMove, room) ?? room) : rooms;
 }
 
-/** A new order or asset in the shape of a saved one, with the change's id and its kept photos. */
-export const asRecord = ({ id, body, shown, photos, queuedAt }) => ({
+/** A new order or asset in the shape of a saved one, with its kept photos. */
+export const asRecord = ({ body, shown, photos, queuedAt }) => ({
 	...body,
 	...shown,
-	id,
 	pending: true,
 	photo_ids: photos,
 	created_at: new Date(queuedAt).toISOString(),

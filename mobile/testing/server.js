@@ -114,7 +114,7 @@ const ROUTES = {
 
 async function answer(url, { method, headers, body, signal }) {
 	const { pathname, searchParams } = new URL(url);
-	const id = pathname.match(/id-\w+/)?.[0];
+	const id = pathname.match(/id-\w+|[\da-f-]{36}/)?.[0];
 	const call = {
 		route: `${method} ${pathname.replace(id, ":id")}`,
 		id,

@@ -1,5 +1,11 @@
 import { getRandomValues } from "expo-crypto";
 
-/** 128 random bits as hex. Not randomUUID, which browsers withhold from a plain-HTTP site. */
-export const newId = () =>
-	Array.from(getRandomValues(new Uint8Array(16)), (byte) => byte.toString(16).padStart(2, "0")).join("");
+/** A random UUID. Not from randomUUID, which browsers withhold from a plain-HTTP site. */
+export function newId() {
+	const bytes = getRandomValues(new Uint8Array(16));
+	// The version and the variant.
+	bytes[6] = 0x40 | (bytes[6] & 0x0f);
+	bytes[8] = 0x80 | (bytes[8] & 0x3f);
+	const hex = Array.from(bytes, (byte) => byte.toString(16).padStart(2, "0")).join("");
+	return hex.replace(/^(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-");
+}

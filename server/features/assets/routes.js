@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { assetChanges, newAssetSchema } from "../../../rules/assets.js";
 import { id, optionalText } from "../../../rules/fields.js";
+import { invalidInput } from "../../platform/errors.js";
 import { idParams, listOf, propertyPageQuery, timestamp } from "../../platform/http/schemas.js";
 import { changeAsset, createAsset, listAssets, loadAsset } from "./queries.js";
 
@@ -22,6 +23,13 @@ export const Asset = z.object({
 
 const AssetName = Asset.pick({ id: true, property_id: true, name: true });
 
+/** The app chooses a new record's id, so that it knows the record in a list before it has had the reply. */
+export const withChosenId = (schema) => schema.extend({ id: id.optional() });
+
+export function refuseTakenId(error) {
+	throw error.constraint?.endsWith("_pkey") ? invalidInput([{ field: "id", code: "invalid" }]) : error;
+}
+
 export async function assetRoutes(app) {
 	app.get("/assets", {
 		schema: {
@@ -33,8 +41,8 @@ export async function assetRoutes(app) {
 	});
 
 	app.post("/assets", {
-		schema: { summary: "Add an asset", body: newAssetSchema, response: { 201: Asset } },
-		handler: (request) => request.write((tx) => createAsset(tx, request.body), loadAsset),
+		schema: { summary: "Add an asset", body: withChosenId(newAssetSchema), response: { 201: Asset } },
+		handler: (request) => request.write((tx) => createAsset(tx, request.body).catch(refuseTakenId), loadAsset),
 	});
 
 	app.get("/assets/:id", {

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { id, oneOf } from "../../../rules/fields.js";
 import { newOrderSchema, ORDER_STATUSES, orderChangesSchema, PRIORITIES } from "../../../rules/work-orders.js";
 import { idParams, listOf, propertyPageQuery, timestamp, wholeList } from "../../platform/http/schemas.js";
+import { refuseTakenId, withChosenId } from "../assets/routes.js";
 import { changeOrder, createOrder, listOrders, loadOrder, openTitles } from "./queries.js";
 
 const optionalString = z.string().nullable();
@@ -52,8 +53,8 @@ export async function orderRoutes(app) {
 	});
 
 	app.post("/work-orders", {
-		schema: { summary: "Create a work order", body: newOrderSchema, response: { 201: WorkOrder } },
-		handler: (request) => request.write((tx) => createOrder(tx, request.body), loadOrder),
+		schema: { summary: "Create a work order", body: withChosenId(newOrderSchema), response: { 201: WorkOrder } },
+		handler: (request) => request.write((tx) => createOrder(tx, request.body).catch(refuseTakenId), loadOrder),
 	});
 
 	app.get("/work-orders/:id", {
