@@ -3,10 +3,10 @@ import { dropPhoto } from "@/services/photoFiles";
 
 /**
  * The kept photos of a form. They are deleted from the device when it closes, unless `handOver` was called
- * and `takeBack` was not.
+ * and `takeBack` was not. The `queued` ones that it opens with are the queue's, as if handed over.
  */
-export function useDraftPhotos() {
-	const [photos, setPhotos] = useState([]);
+export function useDraftPhotos(queued = []) {
+	const [photos, setPhotos] = useState(queued);
 	const owned = useRef(new Set());
 
 	useEffect(() => {
@@ -16,6 +16,7 @@ export function useDraftPhotos() {
 
 	return {
 		photos,
+		dirty: photos.length !== queued.length || photos.some((photo) => !queued.includes(photo)),
 		add(photo) {
 			owned.current.add(photo);
 			setPhotos((before) => [...before, photo]);

@@ -75,10 +75,14 @@ export const moveRoom = (room, move) => add(moveChange(newId(), room, move));
 /**
  * Creates an order or an asset with its kept photos, which are the queue's from `onStored` on. Gives the saved record,
  * or `{ id, pending: true }` if the answer is slow. A prompt refusal is thrown, and the photos are the caller's again.
+ *
+ * With the `id` of a refused change it takes that one's place, and stays in the queue if it is refused too.
  */
-export async function createRecord(kind, body, { id = newId(), photos, shown, onStored } = {}) {
-	const { outcome } = await add(recordChange(id, kind, body, { photos, shown }), { takeBack: true });
+export async function createRecord(kind, body, { id = newId(), photos = [], shown, onStored } = {}) {
+	const refused = useQueue.getState().changes.find((change) => change.id === id && change.error);
+	const { outcome } = await add(recordChange(id, kind, body, { photos, shown }), { takeBack: !refused });
 	onStored?.();
+	refused?.photos.filter((old) => !photos.some((photo) => photo.id === old.id)).forEach(dropPhoto);
 	const { record, error } = await outcome;
 	if (error) throw new ApiError(error.code, error);
 	return record ?? { id, pending: true };

@@ -4,16 +4,21 @@ import { orderFields } from "@rules/work-orders";
 import { OrderFields } from "@/components/orders/OrderFields";
 import { PhotoStrip } from "@/components/orders/PhotoStrip";
 import { WithOrder } from "@/components/orders/WithOrder";
-import { Screen, Submit } from "@/components/ui";
+import { Note, Screen, Submit } from "@/components/ui";
 import { useDraftPhotos } from "@/hooks/useDraftPhotos";
 import { useForm } from "@/hooks/useForm";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useT } from "@/hooks/useT";
+import { asRecord } from "@/queue/changes";
 import { createOrder, updateOrder } from "@/stores/orderActions";
 import { toast } from "@/stores/overlays";
-import { savedToast } from "@/utils/changeText";
+import { useChanges } from "@/stores/queue";
+import { reasonOf, savedToast } from "@/utils/changeText";
 import { goBack, recordPath } from "@/utils/navigation";
 import { changesTo, toOrderForm } from "@/utils/orders";
+import { UnsentScreen } from "./UnsentScreen";
+
+const showOrder = (order) => router.replace(recordPath("order", order));
 
 export function NewOrderScreen({ property }) {
 	const t = useT();
@@ -39,7 +44,40 @@ export function NewOrderScreen({ property }) {
 			back="/orders"
 			draft={draft}
 			save={save}
-			onSaved={(order) => router.replace(recordPath("order", order))}
+			onSaved={showOrder}
+		/>
+	);
+}
+
+/** The form of a new order that the server refused, with all that was typed and photographed. */
+export function RefusedOrderScreen() {
+	const { id } = useLocalSearchParams();
+	const change = useChanges().find((other) => other.id === id);
+	// The queue is read after a reload, and the change leaves it during the save.
+	const [opened, setOpened] = useState(null);
+	if (!opened && change?.kind === "order" && change.error) setOpened(change);
+	return opened ? <RefusedOrder change={opened} /> : <UnsentScreen />;
+}
+
+function RefusedOrder({ change }) {
+	const t = useT();
+	const draft = useDraftPhotos(change.photos);
+	const order = asRecord(change);
+	const save = (fields) =>
+		createOrder(
+			{ ...fields, property_id: order.property_id },
+			{ refused: change, photos: draft.photos, onStored: draft.handOver },
+		);
+
+	return (
+		<OrderForm
+			title={t("orders.edit")}
+			order={order}
+			back="/orders"
+			draft={draft}
+			refusal={reasonOf(t, change)}
+			save={save}
+			onSaved={showOrder}
 		/>
 	);
 }
@@ -64,8 +102,11 @@ function EditOrder({ order }) {
 	return <OrderForm title={t("orders.edit")} order={opened} back={back} save={save} onSaved={() => goBack(back)} />;
 }
 
-/** `draft` holds a new order's photos. Those of a saved one are added on its detail. */
-function OrderForm({ title, order, back, draft, save, onSaved }) {
+/**
+ * `draft` holds a new order's photos. Those of a saved one are added on its detail. `refusal` says why the order was not
+ * saved, until the next try.
+ */
+function OrderForm({ title, order, back, draft, refusal, save, onSaved }) {
 	const t = useT();
 	const form = useForm({
 		schema: orderFields,
@@ -76,7 +117,7 @@ function OrderForm({ title, order, back, draft, save, onSaved }) {
 			leave(() => onSaved(saved));
 		},
 	});
-	const leave = useLeaveGuard(form.dirty || draft?.photos.length > 0);
+	const leave = useLeaveGuard(form.dirty || Boolean(draft?.dirty));
 
 	const photos = draft && (
 		<PhotoStrip
@@ -88,6 +129,7 @@ function OrderForm({ title, order, back, draft, save, onSaved }) {
 	);
 	return (
 		<Screen title={title} back={back} footer={<Submit form={form} />}>
+			{refusal && form.formState.submitCount === 0 && <Note tone="danger" message={refusal} />}
 			<OrderFields control={form.control} order={order} photos={photos} />
 		</Screen>
 	);

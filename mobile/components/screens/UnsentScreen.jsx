@@ -1,9 +1,9 @@
-import { Redirect, useLocalSearchParams } from "expo-router";
+import { Redirect, router, useLocalSearchParams } from "expo-router";
 import { StyleSheet } from "react-native";
 import { FactList } from "@/components/assets/FactList";
 import { PendingBadge } from "@/components/queue/PendingBadge";
 import { Refusal } from "@/components/queue/Refusal";
-import { EmptyState, Note, Row, Screen, Text, ZoomablePhoto } from "@/components/ui";
+import { Button, EmptyState, Note, Row, Screen, Text, ZoomablePhoto } from "@/components/ui";
 import { useOrderProperty } from "@/hooks/useOrderProperty";
 import { useT } from "@/hooks/useT";
 import { photosOf } from "@/queue/changes";
@@ -19,8 +19,11 @@ export function UnsentScreen() {
 	const saved = useQueue((state) => state.saved[id]);
 
 	if (saved) return <Redirect href={recordPath(saved.kind, saved)} />;
+	const resend = change?.kind === "order" && change.error && (
+		<Button icon="create-outline" title={t("offline.resend")} onPress={() => router.replace(`/unsent/${id}/edit`)} />
+	);
 	return (
-		<Screen title={t("offline.unsent")} back="/">
+		<Screen title={t("offline.unsent")} back="/" footer={resend}>
 			{change ? <Unsent change={change} /> : <EmptyState icon="cloud-done-outline" title={t("offline.gone")} />}
 		</Screen>
 	);

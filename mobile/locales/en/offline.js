@@ -15,6 +15,7 @@ export default {
 			one: "%{count} more change was not saved",
 			other: "%{count} more changes were not saved",
 		},
+		resend: "Edit and send again",
 		dismiss: "Dismiss",
 		dismissTitle: "Discard this change?",
 		dismissMessage: "Its text and photos will be deleted from this device.",

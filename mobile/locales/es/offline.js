@@ -15,6 +15,7 @@ export default {
 			one: "%{count} cambio más no se guardó",
 			other: "%{count} cambios más no se guardaron",
 		},
+		resend: "Editar y reenviar",
 		dismiss: "Quitar",
 		dismissTitle: "¿Descartar este cambio?",
 		dismissMessage: "Su texto y sus fotos se borrarán de este dispositivo.",

@@ -15,6 +15,7 @@ export default {
 			one: "%{count} autre modification non enregistrée",
 			other: "%{count} autres modifications non enregistrées",
 		},
+		resend: "Modifier et renvoyer",
 		dismiss: "Ignorer",
 		dismissTitle: "Abandonner cette modification ?",
 		dismissMessage: "Son texte et ses photos seront supprimés de cet appareil.",

@@ -1,0 +1,1 @@
+export { RefusedOrderScreen as default } from "@/components/screens/OrderFormScreens";
