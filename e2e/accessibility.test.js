@@ -13,11 +13,7 @@ const browser = useBrowser(server, { camera: boiler.photo });
 let hotel;
 beforeAll(async () => void (hotel = await prepareTour(server)));
 
-/**
- * One rule is left out. It wants all of a control's visible text in its name, in order, but a card or row is named by
- * its title and state ("Room 101, Ready") and also shows details, such as the housekeeper.
- */
-const AXE_OPTIONS = { resultTypes: ["violations"], rules: { "label-content-name-mismatch": { enabled: false } } };
+const AXE_OPTIONS = { resultTypes: ["violations"] };
 
 async function seriousViolations(page) {
 	if (!(await page.evaluate(() => "axe" in globalThis))) await page.evaluate(axe.source);
@@ -28,7 +24,7 @@ async function seriousViolations(page) {
 }
 
 /** Runs in the page. Text past the edge is a fault unless it is in a strip made to scroll, as the floor filter is. */
-function layoutFaults() {
+function pageFaults() {
 	const { document, innerWidth, getComputedStyle } = globalThis;
 	const inStrip = (node) => node && (getComputedStyle(node).overflowX === "auto" || inStrip(node.parentElement));
 	const pastTheEdge = [...document.querySelectorAll("[dir=auto]")]
@@ -36,7 +32,8 @@ function layoutFaults() {
 		.map((text) => `past the edge: ${text.textContent}`);
 	const untranslated = document.body.innerText.match(/\[missing .*?\]|%\{\w+\}/g) ?? [];
 	const sideways = document.documentElement.scrollWidth > innerWidth ? ["scrolls sideways"] : [];
-	return [...pastTheEdge, ...untranslated, ...sideways];
+	const lostFocus = document.activeElement.closest("[aria-hidden=true]") ? ["the focus is on something hidden"] : [];
+	return [...pastTheEdge, ...untranslated, ...sideways, ...lostFocus];
 }
 
 test.for([
@@ -47,7 +44,7 @@ test.for([
 ])("every screen is accessible, translated and fits: $size, $language, $mode, $textSize", PATIENCE, async (look) => {
 	const faults = [];
 	await takeTour({ server, browser, mock, hotel }, look, async (name, page) => {
-		const found = [...(await page.evaluate(layoutFaults)), ...(await seriousViolations(page))];
+		const found = [...(await page.evaluate(pageFaults)), ...(await seriousViolations(page))];
 		faults.push(...found.map((fault) => `${name}: ${fault}`));
 	});
 	expect(faults).toEqual([]);

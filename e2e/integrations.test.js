@@ -26,7 +26,7 @@ test("an Admin connects a provider and maps its rooms, and a check-out reaches t
 	await app.tap("Connect");
 
 	await expect(app.button("101 in apaleo: Room 101")).toBeVisible();
-	await app.tap("Garden Suite in apaleo");
+	await app.tap("Garden Suite in apaleo: Not mapped");
 	await app.page.getByRole("radio", { name: "Room 103" }).click();
 	await app.tap("Review changes");
 	await expect(app.text("1 room will change to match apaleo:")).toBeVisible();

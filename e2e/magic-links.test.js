@@ -24,7 +24,7 @@ test("a magic link outlives a mail scanner's visit, signs in on a tap, and asks 
 	await app.tap("Sign in");
 	await app.fill({ "New password": "a new password" });
 	await app.tap("Save password");
-	await expect(app.button("Harbour Inn")).toBeVisible();
+	await expect(app.button("Harbour Inn, Harbour Hotels · Admin")).toBeVisible();
 	const login = await server.anonymous.call("POST", "/auth/login", { email: admin.email, password: "a new password" });
 	expect(login.status).toBe(200);
 });

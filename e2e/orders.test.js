@@ -50,7 +50,7 @@ test("check 5, Auto-escalation: a low-priority order for an occupied room saves 
 	await expect(app.text(/^High$/)).toBeVisible();
 	expect(await savedOrders()).toMatchObject([{ priority: "high", priority_auto_raised: true }]);
 	await app.tap("Back");
-	await expect(startingWith(app, "Dripping tap, Room 103, High")).toBeVisible();
+	await expect(startingWith(app, "Dripping tap, High, Open, Room 103")).toBeVisible();
 });
 
 test("check 6, Photo limit: a sixth photo is refused with a message, and one on its way counts", async () => {
@@ -144,7 +144,7 @@ test("a technician works through My tasks, most pressing first, and hands one or
 
 	await startingWith(app, "Fix lamp").click();
 	await app.tap("Reassign");
-	await pick(app, "Assignee", "Night shift");
+	await pick(app, "Assignee", "Night shift, Technician");
 	await app.tap("Save");
 	await expect(app.text("now with someone else")).toBeVisible();
 	await app.tap("Back");
@@ -192,5 +192,5 @@ test("a housekeeper opens their room from My tasks, sees what is reported, and a
 	await app.tap("Save");
 	await expect(app.button("Start")).toBeVisible();
 	await app.tap("Back");
-	await expect(startingWith(app, "Torn curtain, Room 204")).toBeVisible();
+	await expect(startingWith(app, "Torn curtain, Medium, Open, Room 204")).toBeVisible();
 });

@@ -24,24 +24,24 @@ test("check 1, New Admin setup: a property and rooms 101–105 give five Ready r
 	await app.fill({ "Room numbers": "101–105", Type: "Double" });
 	await app.tap("Save");
 
-	for (const count of ["Ready: 5", "Occupied: 0", "Turning: 0", "Inspection: 0"]) {
+	for (const count of ["5 Ready", "0 Occupied", "0 Turning", "0 Inspection"]) {
 		await expect(choice(app, "checkbox", count)).toBeVisible();
 	}
-	expect(await app.button(/^Room 10[1-5], Ready$/).count()).toBe(5);
+	expect(await app.button(/^Room 10[1-5], Double, Ready$/).count()).toBe(5);
 });
 
 test("a housekeeper's move is seen live in the inspector's browser", async () => {
-	const housekeeper = await server.hire(property, "housekeeper");
+	const housekeeper = await server.hire(property, "housekeeper", { name: "Marta" });
 	await storeRoom(server, property, { number: "101", status: "turning", assigned_to: housekeeper.memberId });
 	const watching = await browser.openAs(await server.hire(property, "inspector"), property);
 	const app = await browser.openAs(housekeeper, property);
-	await expect(watching.button("Room 101, Turning")).toBeVisible();
+	await expect(watching.button("Room 101, Marta, Turning")).toBeVisible();
 	// With no way to poll, only the stream can bring the change.
 	await watching.holdCalls("/rooms");
 
-	await app.tap("Room 101, Turning");
+	await app.tap("Room 101, Marta, Turning");
 	await app.tap("Send to inspection");
-	await expect(watching.button("Room 101, Inspection")).toBeVisible();
+	await expect(watching.button("Room 101, Marta, Inspection")).toBeVisible();
 	await expect(app.text("Turning → Inspection")).toBeVisible();
 });
 
@@ -69,7 +69,7 @@ test("check 4, Forbidden transition: a housekeeper sees a Ready room, and cannot
 	const room = await storeRoom(server, property, { number: "102" });
 	const app = await browser.openAs(housekeeper, property);
 	await app.tap("Show unassigned rooms");
-	await app.tap("Room 102, Ready");
+	await app.tap("Room 102, Double, Ready");
 	await expect(app.text("No changes of status yet")).toBeVisible();
 	expect(await app.button(/inspection|Check in/i).count()).toBe(0);
 
@@ -87,7 +87,7 @@ test("check 12, Language: after choosing Spanish, the Board and its menus are in
 	await app.goTo();
 	await choice(app, "radio", "Español").click();
 	await app.tab("Tablero").click();
-	await expect(app.button("Habitación 101, Lista")).toBeVisible();
+	await expect(app.button("Habitación 101, Double, Lista")).toBeVisible();
 	for (const name of ["Órdenes", "Equipos", "Escanear", "Más"]) await expect(app.tab(name)).toBeVisible();
 	expect(await app.text(/Board|Ready|Floor|Orders|Assets/).count()).toBe(0);
 });
@@ -98,7 +98,7 @@ test("with the stream down, a stale move says so and refreshes the room, and the
 	app.allowError(/409/);
 	await expect(app.tab("Board")).toBeVisible();
 	await cutStream(app);
-	await app.tap("Room 101, Turning");
+	await app.tap("Room 101, Double, Turning");
 
 	// Reloads wait until the move is on its way, so that no poll can refresh the room first.
 	const release = await app.holdCalls("/rooms");
@@ -109,9 +109,9 @@ test("with the stream down, a stale move says so and refreshes the room, and the
 	await expect(app.button("Pass")).toBeVisible();
 
 	await app.tap("Back");
-	await expect(app.button("Room 101, Inspection")).toBeVisible();
+	await expect(app.button("Room 101, Double, Inspection")).toBeVisible();
 	await admin.post(`/rooms/${room.id}/transition`, { to: "ready", version: 2 });
-	await expect(app.button("Room 101, Ready")).toBeVisible();
+	await expect(app.button("Room 101, Double, Ready")).toBeVisible();
 });
 
 test("a manager filters the Board, assigns a room, renames it and deletes it", async () => {
@@ -121,13 +121,13 @@ test("a manager filters the Board, assigns a room, renames it and deletes it", a
 	const room = await storeRoom(server, property, { number: "201", floor: 2, status: "turning" });
 	const app = await browser.openAs(await server.hire(property, "manager"), property);
 	await choice(app, "radio", "Floor 2").click();
-	await choice(app, "checkbox", "Turning: 1").click();
+	await choice(app, "checkbox", "1 Turning").click();
 	await expect.poll(() => app.button(/^Room \d+,/).count()).toBe(1);
 
-	await app.tap("Room 201, Turning");
-	await app.tap("Unassigned");
+	await app.tap("Room 201, Double, Turning");
+	await app.tap("Unassigned, Assign housekeeper");
 	await choice(app, "radio", "Marta").click();
-	await expect(app.button("Marta")).toBeVisible();
+	await expect(app.button("Marta, Assign housekeeper")).toBeVisible();
 
 	app.allowError(/409/);
 	await app.tap("Edit room");
@@ -141,7 +141,7 @@ test("a manager filters the Board, assigns a room, renames it and deletes it", a
 	await app.tap("Edit room");
 	await app.tap("Delete room");
 	await app.tap("Delete room");
-	await expect(app.button("Room 202")).toBeVisible();
+	await expect(app.button("Room 202, Floor 2 · Double")).toBeVisible();
 	expect((await admin.call("GET", `/rooms/${room.id}`)).status).toBe(404);
 });
 

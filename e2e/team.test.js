@@ -21,14 +21,14 @@ test("an invited technician accepts by the copied link, and gets a technician's 
 	await expect(phone.text("is invited to join Harbour Hotels. Role: Technician.")).toBeVisible();
 	await phone.fill({ "Your name": "Luc", Password: PASSWORD });
 	await phone.tap("Accept invitation");
-	await phone.tap("Harbour Inn");
+	await phone.tap(/^Harbour Inn,/);
 	await expect(phone.tab("Scan")).toBeVisible();
 	await phone.goTo();
 	await expect(phone.button("My account")).toBeVisible();
 	await expect(phone.button("Team")).toBeHidden();
 
 	await desk.tap("Done");
-	await expect(desk.button("Luc")).toBeVisible();
+	await expect(desk.button("Luc, Technician · Harbour Inn")).toBeVisible();
 });
 
 test("a revoked invitation says that its link no longer works", async () => {
@@ -60,12 +60,12 @@ test("someone with an account signs in to join, and switches between organisatio
 	await app.tap("Sign in");
 	await app.tap("Accept invitation");
 
-	await app.tap("Harbour Inn");
+	await app.tap(/^Harbour Inn,/);
 	await app.goTo();
 	await expect(app.text("Housekeeper")).toBeVisible();
 	await expect(app.tab("Scan")).toBeHidden();
 	await app.tap("Switch property");
-	await app.tap("Own Lodge");
+	await app.tap(/^Own Lodge,/);
 	await expect(app.tab("Scan")).toBeVisible();
 });
 
@@ -76,17 +76,17 @@ test("a change of role reaches the member's open app, and so does their removal"
 	phone.allowError(/status of 40[34]/);
 	const desk = await browser.openAs(admin, property);
 	await desk.goTo("Team");
-	await desk.tap("Rosa");
+	await desk.tap(/^Rosa,/);
 	await desk.field("Role").selectOption("technician");
 	await desk.tap("Save");
 	await expect(desk.text("Technician · Harbour Inn")).toBeVisible();
 	await expect(phone.tab("Scan")).toBeVisible();
 
-	await desk.tap("Rosa");
+	await desk.tap(/^Rosa,/);
 	await desk.tap("Remove from team");
 	await desk.tap("Remove");
 	await expect(desk.button("Invite someone")).toBeVisible();
-	await expect(desk.button("Rosa")).toBeHidden();
+	await expect(desk.button(/^Rosa,/)).toBeHidden();
 	await expect(phone.text("You are not in a team")).toBeVisible();
 
 	await phone.tap("Create organisation");

@@ -58,6 +58,21 @@ export function appPage(page, allowError) {
 			);
 		},
 
+		/** Lets every such call reach the server and loses its reply, until the returned function is called. */
+		async loseReplies(method, path) {
+			allowError(/ERR_CONNECTION_RESET/);
+			let losing = true;
+			await page.route(
+				(url) => url.pathname === path,
+				async (route) => {
+					if (!losing || route.request().method() !== method) return route.fallback();
+					await route.fetch();
+					await route.abort("connectionreset");
+				},
+			);
+			return () => (losing = false);
+		},
+
 		/** Holds calls to a path until the returned function is called. */
 		async holdCalls(path) {
 			let release;

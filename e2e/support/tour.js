@@ -1,34 +1,44 @@
-/** A walk through every screen and the main dialogs of the sample hotel, in any language, theme and text size. */
+/** A walk through every screen, the main dialogs and the offline states of the sample hotel, in any language, theme and text size. */
 import sql from "sql-template-tag";
-import en from "../../mobile/locales/en/index.js";
-import es from "../../mobile/locales/es/index.js";
-import fr from "../../mobile/locales/fr/index.js";
 import { addSampleHotel } from "../../server/demo/sample.js";
-import { PASSWORD } from "../../server/testing/client.js";
 import { connectHotel } from "../../server/testing/hms/connected.js";
+import { smallJpeg } from "../../server/testing/images.js";
+import { storeRoom } from "../../server/testing/rooms.js";
 import { boiler } from "./scan.js";
-
-const translator = (language) => (key) =>
-	({ en, es, fr })[language].map((area) => key.split(".").reduce((part, name) => part?.[name], area)).find(Boolean);
+import { openTourist } from "./tourist.js";
 
 const SIGNED_OUT = ["/sign-up", "/magic-link", "/link", "/invite", "/no-such-page", "/sign-in"];
 
-/** Each role's stops. A stop is a path, or a path and the key of a button to tap there. */
+/** The stops of a new hotel, which has empty lists and a hotel system. */
+const CONNECTED = [
+	"/orders",
+	"/reports",
+	"/integrations",
+	"/integrations/rooms",
+	["/integrations/rooms", "integrations.review"],
+];
+
+/** Each role's stops. A stop is a path, or a path and the keys of the buttons to tap there, each of which opens a dialog. */
 const stopsIn = ({ room, order, asset, schedule, member }) => ({
 	admin: [
-		...["/board", "/inspection", "/orders", "/equipment", "/scan", "/schedules", "/reports", "/settings"],
-		...["/alerts", "/account", "/notifications", "/notification-rules", "/organisations/new"],
+		...["/settings", "/account", "/notifications", "/notification-rules", "/organisations/new"],
 		...["/properties", "/properties/new", "/properties/edit", "/team", "/team/invite", `/team/${member}`],
-		...["/rooms", "/rooms/new", `/rooms/${room}`, `/rooms/${room}/edit`],
-		...["/orders/new", `/orders/${order}`, `/orders/${order}/edit`, "/schedules/new", `/schedules/${schedule}`],
-		...["/equipment/new", `/equipment/${asset}`, `/equipment/${asset}/edit`],
 		...["/integrations", "/integrations/connect?provider=opera"],
-		["/inspection", "rooms.moves.fail"],
-		[`/orders/${order}`, "orders.complete"],
-		["/orders/new", "orders.fields.room"],
-		[`/equipment/${asset}`, "meter.add"],
 		["/account", "account.delete"],
 	],
+	manager: [
+		...["/board", "/orders", "/equipment", "/scan", "/schedules", "/reports", "/alerts"],
+		...["/rooms", "/rooms/new", `/rooms/${room}/edit`, `/rooms/${room}`],
+		[`/rooms/${room}`, "rooms.assign"],
+		...[`/orders/${order}/edit`, `/orders/${order}`],
+		[`/orders/${order}`, "orders.complete"],
+		[`/orders/${order}`, "orders.reassign", "orders.fields.assignee"],
+		...["/orders/new", ["/orders/new", "orders.fields.room"], ["/orders/new", "orders.fields.asset"]],
+		...["/schedules/new", `/schedules/${schedule}`, `/equipment/${asset}/edit`],
+		...["/equipment/new", ["/equipment/new", "assets.addSpec"]],
+		...[`/equipment/${asset}`, [`/equipment/${asset}`, "meter.add"]],
+	],
+	inspector: ["/inspection", ["/inspection", "rooms.moves.fail"]],
 	housekeeper: ["/board", "/tasks"],
 	technician: ["/tasks"],
 });
@@ -60,71 +70,67 @@ async function hireWithWork(server, { property, manager }, role, language) {
 	return user;
 }
 
-/** Moves within the loaded app, as the browser's own buttons do. Loading the page for each stop is far slower. */
-function moveTo(page, path) {
-	return page.evaluate((address) => {
-		globalThis.history.pushState(null, "", address);
-		globalThis.dispatchEvent(new Event("popstate"));
-	}, path);
+async function scanLabel(app) {
+	await app.moveTo("/scan");
+	await app.choosePhoto(app.t("scan.library"), boiler.photo);
+	await app.button(app.t("scan.saveAndNext")).waitFor();
+	await app.look("scanned label");
 }
 
-/** Opens the app with these preferences. `stopAt` shows a stop, waits until it has loaded, and calls `visit(name, page)`. */
-async function openTourist(browser, { viewport, ...preferences }, visit) {
-	const app = await browser.open({ viewport });
-	const { page } = app;
-	const t = translator(preferences.language);
-	await page.evaluate(
-		(state) => localStorage.setItem("preferences", JSON.stringify({ state, version: 0 })),
-		preferences,
-	);
-	await page.reload();
-	await app.button(t("auth.signIn")).waitFor();
+/** Has an order refused, because its room is deleted while it waits, and then passes a room offline. */
+async function workOffline(app, server, { property, manager }) {
+	const { t } = app;
+	const doomed = await storeRoom(server, property);
+	// The ground floor is at the top of the Board.
+	const room = await storeRoom(server, property, { floor: 0, status: "inspection" });
+	app.allowError(/status of 400/);
+	await app.moveTo(`/orders/new?room_id=${doomed.id}`);
+	await app.fill({ [t("orders.fields.title")]: "Cracked mirror" });
+	await app.choosePhoto(t("orders.photos.choose"), smallJpeg);
+	await app.button(t("common.enlarge")).waitFor();
+	await app.setOffline(true);
+	// From the save on, a toast lies over the banner.
+	await app.text(t("common.offline")).waitFor();
+	await app.look("offline banner");
+	await app.tap(t("common.save"));
+	await app.text(t("offline.waiting")).waitFor();
+	await app.look("pending order");
+	await app.lookAtDialogs("pending order", ["common.enlarge"]);
 
-	async function look(name) {
-		await page.evaluate(() => new Promise((drawn) => globalThis.requestAnimationFrame(() => setTimeout(drawn, 50))));
-		await page.getByRole("progressbar").filter({ visible: true }).first().waitFor({ state: "hidden" });
-		await page.mouse.move(0, 0);
-		await visit(name, page);
-	}
+	await manager.delete(`/rooms/${doomed.id}`);
+	await app.setOffline(false);
+	await app.button(t("offline.resend")).waitFor();
+	await app.look("refused order");
+	await app.tap(t("offline.resend"));
+	await app.button(t("common.save")).waitFor();
+	await app.look("refused order's form");
 
-	async function stopAt(stop) {
-		const [path, button] = [stop].flat();
-		await moveTo(page, path);
-		if (button) await app.button(t(button)).first().click();
-		await look([path, button].join(" "));
-		if (button) await app.tap(t("common.cancel"));
-	}
-
-	async function signIn({ email }, property) {
-		await app.fill({ [t("auth.email")]: email, [t("auth.password")]: PASSWORD });
-		await app.tap(t("auth.signIn"));
-		await page.getByRole("button", { name: property.name }).click();
-		await page.getByRole("tablist").first().waitFor();
-	}
-
-	return { ...app, t, look, stopAt, signIn };
+	await app.moveTo(`/rooms/${room.id}`);
+	await app.button(t("rooms.moves.pass")).waitFor();
+	await app.setOffline(true);
+	await app.tap(t("rooms.moves.pass"));
+	await app.text(t("offline.pending")).first().waitFor();
+	await app.moveTo("/board");
+	await app.button(new RegExp(t("offline.pending"))).waitFor();
+	await app.look("offline, with a pending and a refused change");
 }
 
 /** Calls `visit(name, page)` at every stop. `look` is `{ viewport, language, mode, textSize }`. */
 export async function takeTour({ server, browser, mock, hotel }, look, visit) {
 	for (const [role, stops] of Object.entries(hotel.stops)) {
-		const app = await openTourist(browser, look, (name, page) => visit(`${role} ${name}`, page));
+		const app = await openTourist({ server, browser }, look, (name, page) => visit(`${role} ${name}`, page));
 		if (role === "admin") for (const path of SIGNED_OUT) await app.stopAt(path);
 		await app.signIn(await hireWithWork(server, hotel, role, look.language), hotel.property);
 		for (const stop of stops) await app.stopAt(stop);
-		if (role === "technician") {
-			await moveTo(app.page, "/scan");
-			await app.choosePhoto(app.t("scan.library"), boiler.photo);
-			await app.button(app.t("scan.saveAndNext")).waitFor();
-			await app.look("scanned label");
-		}
+		if (role === "technician") await scanLabel(app);
+		if (role === "inspector") await workOffline(app, server, hotel);
 		await app.page.close();
 	}
 
 	const { admin, property } = await server.openHotel();
 	await connectHotel({ admin, property, mock }, "mews");
 	await admin.patch("/me", { language: look.language });
-	const app = await openTourist(browser, look, (name, page) => visit(`connected ${name}`, page));
+	const app = await openTourist({ server, browser }, look, (name, page) => visit(`connected ${name}`, page));
 	await app.signIn(admin, property);
-	for (const path of ["/integrations", "/integrations/rooms", "/orders", "/reports"]) await app.stopAt(path);
+	for (const stop of CONNECTED) await app.stopAt(stop);
 }

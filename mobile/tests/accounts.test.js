@@ -14,7 +14,7 @@ describe("signing in", () => {
 	test("leads through the property picker to the first tab, with the token in the keychain", async () => {
 		await launch();
 		await fillSignIn(" Sam@Example.com ");
-		await tap("Harbour Inn");
+		await tap("Harbour Inn, Harbour Group · Technician");
 		expect(screen).toHavePathname("/tasks");
 		expect(JSON.parse(phone.keychain.get("session")).token).toBe("sam@example.com");
 	});
@@ -51,7 +51,7 @@ test("a draft survives a 401, and is never shown to the next user", async () => 
 	expect(phone.keychain.size).toBe(0);
 
 	await fillSignIn("kim@example.com");
-	await tap("Harbour Inn");
+	await tap("Harbour Inn, Harbour Group · Technician");
 	await tap("Assets", "tab");
 	expect(screen.queryByText("Finish your scan")).toBeNull();
 	await tap("Settings", "tab");

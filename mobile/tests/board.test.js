@@ -34,7 +34,7 @@ test("a cold start offline shows the Board with its pending move, which is sent 
 	await tap("Send to inspection");
 	await restart();
 	expect(screen.getByText(/^Offline.*1 change is waiting/)).toBeOnTheScreen();
-	expect(tile("Room 101, Inspection, Pending")).toBeOnTheScreen();
+	expect(tile("Room 101, Pending, Inspection")).toBeOnTheScreen();
 
 	server.down = false;
 	await pass(5000);

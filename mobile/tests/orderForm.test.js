@@ -21,7 +21,7 @@ beforeEach(async () => {
 
 test("a day from the phone's own picker is sent on the property's clock, and a refusal is shown", async () => {
 	await type("Title", "Repaint");
-	await tap("Due date");
+	await tap("Due date: None");
 	const { onChange } = screen.UNSAFE_getByType(DateTimePicker).props;
 	await act(async () => onChange({ type: "set" }, new Date("2031-07-01T23:30:00Z")));
 	if (Platform.OS === "ios") await tap("Done");

@@ -42,11 +42,31 @@ test("a slow server leaves the order pending, through a restart, until it answer
 	expect(screen.getByText("Pending")).toBeOnTheScreen();
 
 	await restart("/orders");
-	await tap("Leak, Medium, Open, Pending");
+	await tap("Leak, Medium, Open, Pending, Unassigned");
 	server.routes[CREATE] = create;
 	await pass(20_000);
 	expect(screen).toHavePathname(`/orders/${server.orders[0].id}`);
 	expect([server.orders.length, server.photos.length]).toEqual([1, 1]);
+});
+
+test("an order refused later is edited and sent again, and no photo is left on the device", async () => {
+	const create = server.routes[CREATE];
+	await tap("Add photo");
+	server.down = true;
+	await tap("Save");
+	server.routes[CREATE] = () => refusal(403, "not_allowed");
+	server.down = false;
+	await pass(5000);
+
+	await tap("Edit and send again");
+	expect(screen.getByText("Not allowed")).toBeOnTheScreen();
+	expect(valueOf("Title")).toBe("Leak");
+	await tap("Remove photo 1");
+	server.routes[CREATE] = create;
+	await tap("Save");
+	expect(screen).toHavePathname(`/orders/${server.orders[0].id}`);
+	expect([server.orders.length, server.photos.length, phone.files.size]).toEqual([1, 1, 0]);
+	expect(screen.queryByText(/^Not saved/)).toBeNull();
 });
 
 test("an order that the device cannot store stays in its form", async () => {

@@ -5,6 +5,7 @@ import { useT } from "@/hooks/useT";
 import { useAccount } from "@/stores/account";
 import { openAlert } from "@/utils/alerts";
 import { formatMoment } from "@/utils/dates";
+import { spoken } from "@/utils/spoken";
 
 const ICONS = {
 	wo_created: "construct-outline",
@@ -21,7 +22,7 @@ export const AlertCard = memo(function AlertCard({ alert }) {
 	const moment = formatMoment(t, alert.created_at, zone);
 	return (
 		<Card
-			label={[alert.title, alert.body, moment, unread && t("alerts.new")].filter(Boolean).join(", ")}
+			label={spoken(alert.title, alert.body, moment, unread && t("alerts.new"))}
 			stripe={unread ? "accent" : undefined}
 			onPress={() => openAlert(alert)}
 		>

@@ -6,6 +6,7 @@ import { Card, Detail, Icon, Photo, Stack, Text } from "@/components/ui";
 import { useT } from "@/hooks/useT";
 import { makeStyles } from "@/hooks/useTheme";
 import { recordPath } from "@/utils/navigation";
+import { spoken } from "@/utils/spoken";
 
 export const AssetCard = memo(function AssetCard({ asset }) {
 	const t = useT();
@@ -14,9 +15,7 @@ export const AssetCard = memo(function AssetCard({ asset }) {
 	const make = [asset.manufacturer, asset.model].filter(Boolean).join(" · ");
 	return (
 		<Card
-			label={[asset.name, make, asset.serial, asset.location, asset.pending && t("offline.pending")]
-				.filter(Boolean)
-				.join(", ")}
+			label={spoken(asset.name, make, asset.serial, asset.location, asset.pending && t("offline.pending"))}
 			onPress={() => router.push(recordPath("asset", asset))}
 			style={styles.card}
 		>

@@ -7,6 +7,7 @@ import { tinted } from "@/constants/tokens";
 import { useT } from "@/hooks/useT";
 import { makeStyles, useTheme } from "@/hooks/useTheme";
 import { useStaffName } from "@/hooks/useStaffName";
+import { spoken } from "@/utils/spoken";
 
 /** A room on the Board. It fills the cell that it is given. */
 export const RoomTile = memo(function RoomTile({ room }) {
@@ -17,12 +18,11 @@ export const RoomTile = memo(function RoomTile({ room }) {
 	const housekeeper = useStaffName(room.property_id, room.assigned_to);
 	const status = t(`rooms.statuses.${room.status}`);
 	const pending = room.pending && t("offline.pending");
-	const label = [t("rooms.one", room), status, room.failure_note && t("rooms.failed"), pending];
+	const detail = pending || (housekeeper ?? room.type);
 
 	return (
 		<Tap
-			label={label.filter(Boolean).join(", ")}
-			accessibilityHint={housekeeper}
+			label={spoken(t("rooms.one", room), detail, status, room.failure_note && t("rooms.failed"))}
 			onPress={() => router.push(`/rooms/${room.id}`)}
 			style={[styles.tile, tinted(colour), pending && { borderStyle: "dashed", borderColor: colour }]}
 		>
@@ -38,7 +38,7 @@ export const RoomTile = memo(function RoomTile({ room }) {
 			</View>
 			<View>
 				<Text variant="tiny" tone={pending ? "warning" : "muted"} numberOfLines={1} style={!pending && styles.light}>
-					{pending || (housekeeper ?? room.type)}
+					{detail}
 				</Text>
 				<Text variant="tiny" tone={tone} numberOfLines={1}>
 					{status}

@@ -24,7 +24,7 @@ export function StatusFilter({ counts, value, onChange }) {
 					<Tap
 						key={status}
 						role="checkbox"
-						label={`${name}: ${counts[status]}`}
+						label={`${counts[status]} ${name}`}
 						aria-checked={chosen}
 						onPress={() => onChange(chosen ? null : status)}
 						style={[tray.item, wide ? styles.wide : styles.narrow, chosen && tinted(colors[tone])]}

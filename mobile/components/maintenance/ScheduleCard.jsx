@@ -7,6 +7,7 @@ import { useNumbers } from "@/hooks/useNumbers";
 import { useT } from "@/hooks/useT";
 import { useProperty, useRole } from "@/stores/account";
 import { formatMoment } from "@/utils/dates";
+import { spoken } from "@/utils/spoken";
 
 const TONES = { active: "success", waiting: "warning", paused: "muted" };
 
@@ -42,10 +43,11 @@ export const ScheduleCard = memo(function ScheduleCard({ schedule, onAsset }) {
 	const manages = MANAGER_ROLES.includes(useRole());
 	const state = stateOf(schedule);
 	const stateName = t(`schedules.states.${state}`);
+	const asset = !onAsset && schedule.asset_name;
 
 	const target = manages ? `/schedules/${schedule.id}` : !onAsset && `/equipment/${schedule.asset_id}`;
 	const link = target && {
-		label: [schedule.title, schedule.asset_name, stateName, every, next].join(", "),
+		label: spoken(schedule.title, stateName, asset, every, next, schedule.default_assignee_name),
 		onPress: () => router.push(target),
 	};
 	return (
@@ -57,7 +59,7 @@ export const ScheduleCard = memo(function ScheduleCard({ schedule, onAsset }) {
 				<Badge tone={TONES[state]} label={stateName} />
 			</Row>
 			<Stack gap="xs">
-				<Detail icon="cube-outline">{!onAsset && schedule.asset_name}</Detail>
+				<Detail icon="cube-outline">{asset}</Detail>
 				<Detail icon="repeat">{every}</Detail>
 				<Detail icon={schedule.trigger === "calendar" ? "calendar-outline" : "speedometer-outline"}>{next}</Detail>
 				<Detail icon="person-outline">{schedule.default_assignee_name}</Detail>

@@ -8,6 +8,7 @@ import { useT } from "@/hooks/useT";
 import { formatMoment, isPast } from "@/utils/dates";
 import { recordPath } from "@/utils/navigation";
 import { ORDER_STATUS_TONES, placeOf, PRIORITY_TONES } from "@/utils/orders";
+import { spoken } from "@/utils/spoken";
 
 function badgesOf(t, order) {
 	return [
@@ -35,10 +36,13 @@ export const OrderCard = memo(function OrderCard({ order }) {
 	const { timeZone } = useOrderProperty(order);
 	const place = placeOf(t, order);
 	const when = formatMoment(t, order.closed_at ?? order.due_at, timeZone);
+	const timing = when && t(order.closed_at ? "orders.closedOn" : "orders.dueOn", { when });
+	const assignee = order.assignee_name ?? (!order.closed_at && t("orders.unassigned"));
+	const badges = badgesOf(t, order).map(({ label }) => label);
 	return (
 		<Card
 			stripe={order.closed_at ? ORDER_STATUS_TONES[order.status] : PRIORITY_TONES[order.priority]}
-			label={[order.title, place, ...badgesOf(t, order).map(({ label }) => label)].filter(Boolean).join(", ")}
+			label={spoken(order.title, ...badges, place, order.asset_name, assignee, timing)}
 			onPress={() => router.push(recordPath("order", order))}
 			style={styles.card}
 		>
@@ -51,8 +55,8 @@ export const OrderCard = memo(function OrderCard({ order }) {
 			<Stack gap="xs">
 				<Detail icon="location-outline">{place}</Detail>
 				<Detail icon="cube-outline">{order.asset_name}</Detail>
-				<Detail icon="person-outline">{order.assignee_name ?? (!order.closed_at && t("orders.unassigned"))}</Detail>
-				<Detail icon="time-outline">{when && t(order.closed_at ? "orders.closedOn" : "orders.dueOn", { when })}</Detail>
+				<Detail icon="person-outline">{assignee}</Detail>
+				<Detail icon="time-outline">{timing}</Detail>
 			</Stack>
 		</Card>
 	);

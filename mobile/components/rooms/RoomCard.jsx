@@ -10,6 +10,7 @@ import { useT } from "@/hooks/useT";
 import { useProperty } from "@/stores/account";
 import { formatMoment } from "@/utils/dates";
 import { placeOf } from "@/utils/roomText";
+import { spoken } from "@/utils/spoken";
 import { MoveButtons } from "./MoveButtons";
 
 /** A room in a list, with the user's next actions on it. */
@@ -20,10 +21,12 @@ export const RoomCard = memo(function RoomCard({ room }) {
 	const housekeeper = useStaffName(room.property_id, room.assigned_to);
 	const title = t("rooms.one", room);
 	const status = t(`rooms.statuses.${room.status}`);
+	const place = placeOf(t, room);
+	const since = t("rooms.since", { time: formatMoment(t, room.status_changed_at, time_zone) });
 	return (
 		<Card role="group" aria-label={title} stripe={STATUS_TONES[room.status]} style={styles.card}>
 			<Tap
-				label={[title, status, room.pending && t("offline.pending")].filter(Boolean).join(", ")}
+				label={spoken(title, status, room.pending && t("offline.pending"), place, since, housekeeper)}
 				onPress={() => router.push(`/rooms/${room.id}`)}
 			>
 				<Stack gap="xs">
@@ -37,10 +40,8 @@ export const RoomCard = memo(function RoomCard({ room }) {
 						</Row>
 						<Icon name="chevron-forward" size={18} />
 					</Row>
-					<Detail icon="bed-outline">{placeOf(t, room)}</Detail>
-					<Detail icon="time-outline">
-						{t("rooms.since", { time: formatMoment(t, room.status_changed_at, time_zone) })}
-					</Detail>
+					<Detail icon="bed-outline">{place}</Detail>
+					<Detail icon="time-outline">{since}</Detail>
 					<Detail icon="person-outline">{housekeeper}</Detail>
 				</Stack>
 			</Tap>

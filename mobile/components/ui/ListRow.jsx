@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { makeStyles } from "@/hooks/useTheme";
+import { spoken } from "@/utils/spoken";
 import { Icon } from "./Icon";
 import { Stack } from "./Stack";
 import { Tap } from "./Tap";
@@ -10,7 +11,7 @@ export function ListRow({ icon, title, subtitle, tone, trailing, onPress, ...pro
 	const styles = useStyles();
 	const Frame = onPress ? Tap : View;
 	return (
-		<Frame {...(onPress && { onPress, label: title, accessibilityHint: subtitle })} style={styles.row} {...props}>
+		<Frame {...(onPress && { onPress, label: spoken(title, subtitle) })} style={styles.row} {...props}>
 			{icon && <Icon name={icon} size={22} tone={tone ?? "accent"} />}
 			<Stack grow gap={null}>
 				<Text bold tone={tone}>

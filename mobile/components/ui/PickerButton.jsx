@@ -9,15 +9,16 @@ import { Text } from "./Text";
 export function PickerButton({ label, text, placeholder, invalid, onPress }) {
 	const styles = useInputStyles();
 	const { colors, space } = useTheme();
+	const shown = text ?? placeholder;
 	return (
 		<Tap
-			label={text ? `${label}: ${text}` : label}
+			label={shown ? `${label}: ${shown}` : label}
 			onPress={onPress}
 			style={[styles.box, invalid && { borderColor: colors.danger }]}
 		>
 			<Row grow style={{ justifyContent: "space-between", paddingHorizontal: space.md }}>
 				<Text tone={text ? "text" : "muted"} numberOfLines={1}>
-					{text ?? placeholder}
+					{shown}
 				</Text>
 				<Icon name="chevron-down" size={18} />
 			</Row>
