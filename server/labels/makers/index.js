@@ -5,6 +5,9 @@ import { keyOf } from "./words.js";
 const MOST_CONFIDENCE = { alone: 0.99, contested: 0.75, runnerUp: 0.5 };
 /** What is left of the doubt about an unlisted name when a logo, company line or web address confirms another. */
 const AGREEMENT = 0.55;
+/** An unlisted name with a letter read less surely than this may be misspelt. */
+const CLEAR = 0.8;
+const BELIEF = { mostIfUnclear: 0.75, onlyCompany: 0.85 };
 
 /** Whether two names are one maker's, as its logo, its company line and its web address are. */
 function agree(one, other) {
@@ -34,7 +37,7 @@ function bestSpelled(group) {
 }
 
 function toCandidate(group) {
-	const { name, brand, box } = bestSpelled(group);
+	const { name, brand, box, clarity } = bestSpelled(group);
 	// Different roles are independent evidence; the same role twice is not.
 	const strongest = new Map(group.toReversed().map(({ role, weight }) => [role, weight]));
 	const sources = [...strongest.keys()].filter((role) => role !== "echo").length;
@@ -43,7 +46,15 @@ function toCandidate(group) {
 		!brand && sources > 1 ? AGREEMENT : 1,
 	);
 	const belief = 1 - doubt;
-	return { name, brand, box, belief, hasLogo: strongest.has("logo") && belief > 0.7 };
+	return {
+		name,
+		brand,
+		box,
+		clarity,
+		belief,
+		isCompany: strongest.has("company"),
+		hasLogo: strongest.has("logo") && belief > 0.7,
+	};
 }
 
 const owns = (parent, child) => Boolean(parent.brand && child.brand?.parents.has(parent.name));
@@ -64,14 +75,22 @@ function isContested([leader, ...others]) {
 	return rival?.belief > least && rival.belief > leader.belief - 0.45;
 }
 
+/** An unlisted name is doubted unless it was read clearly. Then a company line is enough, if no listed maker is named. */
+function confidenceIn({ brand, belief, clarity, isCompany }, all) {
+	if (brand) return belief;
+	if (clarity < CLEAR) return Math.min(belief, BELIEF.mostIfUnclear);
+	return isCompany && !all.some((other) => other.brand) ? Math.max(belief, BELIEF.onlyCompany) : belief;
+}
+
 /** The makers named on a label, best first, as `{ value, confidence, box }`. Empty when it names none. */
 export function findMakers(lines) {
 	const candidates = groupByMaker(findSightings(lines))
 		.map(toCandidate)
 		.filter(({ belief }) => belief >= LEAST_WEIGHT);
 	const ranked = candidates.toSorted((a, b) => standing(b, candidates) - standing(a, candidates));
-	return ranked.map(({ name, belief, box }, index) => {
+	return ranked.map((candidate, index) => {
 		const place = index > 0 ? "runnerUp" : isContested(ranked) ? "contested" : "alone";
-		return { value: name, confidence: Math.min(belief, MOST_CONFIDENCE[place]), box };
+		const confidence = Math.min(confidenceIn(candidate, ranked), MOST_CONFIDENCE[place]);
+		return { value: candidate.name, confidence, box: candidate.box };
 	});
 }

@@ -73,8 +73,10 @@ describe("several names on a plate", () => {
 describe("unlisted makers", () => {
 	cases([
 		[["Velmora"], "Velmora?"],
-		[[null, "Velmora Thermal GmbH, Kassel"], "Velmora Thermal?"],
-		[[null, "Fabricado por Talleres Ibarra S.A."], "Talleres Ibarra?"],
+		[[null, "Velmora Thermal GmbH, Kassel"], "Velmora Thermal"],
+		[[null, "Fabricado por Talleres Ibarra S.A."], "Talleres Ibarra"],
+		[[null, "Velmora Thermal GmbH", "Talleres Ibarra S.A."], "Velmora Thermal?"],
+		[[null, "Distributed by Velmora Inc."], null],
 		[[null, "www.velmora.com"], "Velmora?"],
 		[["VELMORA", "Velmora Thermal Ltd."], "VELMORA"],
 		[["WESTON", "Weston Ltd."], "WESTON"],
@@ -82,6 +84,12 @@ describe("unlisted makers", () => {
 		[["WARNING"], null],
 		[["WATERHEATER"], null],
 	]);
+
+	test("a faint letter makes a doubt, however often the name is printed", () => {
+		const { lines } = drawnPlate("Velmora Ltd.", "www.velmora.com");
+		lines[0].chars[2].confidence = 0.6;
+		expect(findMakers(lines)).toMatchObject([{ value: "Velmora", confidence: 0.75 }]);
+	});
 });
 
 describe("the brand list", () => {

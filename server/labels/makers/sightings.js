@@ -41,6 +41,13 @@ function listedSighting(match, size) {
 	return { name: spelling.brand.name, brand: spelling.brand, role, weight };
 }
 
+/** How surely the faintest letter of a name was read. An unlisted name has no other check on its spelling. */
+function clarityOf(name, { text, chars }) {
+	const start = text.toLowerCase().indexOf(name.toLowerCase());
+	const letters = chars.filter((_, i) => i >= start && i < start + name.length && /\p{L}/u.test(text[i]));
+	return Math.min(1, ...letters.map(({ confidence }) => confidence));
+}
+
 function sightingsIn(line, size, isRepeated) {
 	const text = withoutTown(line.text);
 	// A name that two lines spell alike was not misread: it is another maker's.
@@ -54,11 +61,12 @@ function sightingsIn(line, size, isRepeated) {
 	return namesIn(text).flatMap(({ name, role }) => {
 		const near = role === "logo" ? null : nearestSpelling(keyOf(name));
 		if (isCredible(near)) return listedSighting({ ...near, role }, size);
+		const clarity = clarityOf(name, line);
 		const weight = weigh("unlisted", role, size) * line.confidence;
 		// A logo's word often comes again, in a model's name or an address.
 		const echoes = role === "logo" && weight > 0.2 && keyOf(name).length > 3 && isRepeated(keyOf(name));
 		return [
-			{ name, role, weight },
+			{ name, role, weight, clarity },
 			...(echoes ? [{ name, role: "echo", weight: Math.min(weight, WEIGHTS.unlisted.echo) }] : []),
 		];
 	});
@@ -91,7 +99,7 @@ function splitLogos(lines, sizeOf) {
 	);
 }
 
-/** Every sign of a maker on a page, as `{ name, brand, role, weight, box }`. Unlisted makers have no brand. */
+/** Every sign of a maker on a page, as `{ name, brand, role, weight, box }`. Unlisted makers have a `clarity` and no brand. */
 export function findSightings(lines) {
 	const heights = lines.map(({ height }) => height).sort((a, b) => a - b);
 	const usual = heights[Math.floor((heights.length - 1) / 2)];

@@ -10,10 +10,10 @@ const COMPANY = new RegExp(`^(.{2,60}?)(?:${SPACED_FORM}|${TOUCHING_FORM})`, "iu
 const MAKER_CAPTION =
 	/(?:^by\s(?=\p{L}{4})|(?:manufactured|made|mf[dg]\.?|built)\s*(?:by|for)|fabriqu[eé]\s*par|fabricado\s*por|(?:manufacturer|hersteller|fabricante?|brand|marca|marque)\s*:)[\s:]*(.+)/iu;
 const WEB_ADDRESS =
-	/(?:w{2,3}[.,]\s?|https?:\/\/|@)(?!www)([a-z][a-z\d-]{2,30})[.,]|\b([a-z][a-z\d-]{2,30})\.(?:com|net)\b/i;
+	/(?:w{2,3}[.,]\s?|https?:\/\/|@)(?!www)([a-z][a-z\d-]{2,30})[.,]|\b(?!www)([a-z][a-z\d-]{2,30})\.(?:com|net)\b/i;
 /** Firms that put their own stickers on equipment. */
 const OTHER_FIRM =
-	/plumb|mechanical|contract|insurance|hotel|resort|rental|\bservices?\b|installed|importe[rd]|importado/i;
+	/plumb|mechanical|contract|insurance|hotel|resort|rental|\bservices?\b|installed|sold\s?by|distribu|importe[rd]|importado/i;
 const MOST_NAME_WORDS = 5;
 
 const tidy = (name) => name.replace(/^(?:[^\p{L}]|copyright|the\s)+|[^\p{L}]+$/giu, "");
