@@ -6,9 +6,12 @@ import { hasDigit, squash } from "./text.js";
 
 const IN_ROW = ["inline", "beside"];
 const PLACE_WEIGHTS = { inline: 1, beside: 0.97, under: 0.93, above: 0.62, askew: 0.62 };
-const CAPTIONS_UNDER_VALUES = { ...PLACE_WEIGHTS, under: 0.62, above: 0.9 };
+const MOST_SHIFT_UPWARDS = 0.3;
 
-/** Some plates print each caption under its value. There, captions with figures only above them are the most. */
+/**
+ * Some plates print each caption under its value. There, captions with figures only above them are the most.
+ * Weight moves from `under` to `above` by degrees, so that slight evidence gives a doubt and not a sure mistake.
+ */
 function placeWeights(captions, placesOfCaptions) {
 	let lean = 0;
 	for (const [index, places] of placesOfCaptions.entries()) {
@@ -21,7 +24,8 @@ function placeWeights(captions, placesOfCaptions) {
 		const isInline = places.some(({ piece, place }) => place === "inline" && hasDigit(piece.text));
 		if (!isInline && !has("beside")) lean += weight * (has("above") - has("under"));
 	}
-	return lean > 0 ? CAPTIONS_UNDER_VALUES : PLACE_WEIGHTS;
+	const shift = MOST_SHIFT_UPWARDS * Math.max(0, Math.min(1, lean));
+	return { ...PLACE_WEIGHTS, under: PLACE_WEIGHTS.under - shift, above: PLACE_WEIGHTS.above + shift };
 }
 
 function linkOf(caption, { piece, place, fit }, weights) {
@@ -29,14 +33,14 @@ function linkOf(caption, { piece, place, fit }, weights) {
 	const position = fit * weights[place] * (followsAnother ? 0.5 : 1);
 	if (caption.role === "other") return { caption, piece, place, score: position * (hasDigit(piece.text) ? 0.97 : 0.8) };
 	const value = valueIn(piece, caption.role);
-	// A bare word under a caption is more often the next row's caption than a value.
-	const isStrayWord = !hasDigit(value.text) && !value.text.includes("-") && !IN_ROW.includes(place);
+	// Off its caption's row, a bare word is more often the next caption than a value, and a file number is small print.
+	const isStray = !IN_ROW.includes(place) && (!/[\d-]/.test(value.text) || isLikelyDecoy(value.text));
 	return {
 		caption,
 		piece,
 		place,
 		value,
-		score: position * shapeScore(value.text, caption.role) * (isStrayWord ? 0.7 : 1),
+		score: position * shapeScore(value.text, caption.role) * (isStray ? 0.7 : 1),
 	};
 }
 

@@ -9,6 +9,7 @@ const groups = [...fieldGroups, { role: "other", strength: 1, phrases: readData(
 /** A caption this long is not part of a value by chance, so it may be damaged or touch its neighbours. */
 const DISTINCTIVE = 5;
 const DAMAGED = 0.9;
+const UNCLEAR_END = 0.7;
 /** A caption under this strength, such as "Type" or "No.", often names something else. */
 export const WEAK = 0.85;
 
@@ -95,6 +96,12 @@ function takesFromValue(text, shorter, longer, followsCaption) {
 	return breaksAt(text, shorter.end) || !(followsCaption || extra === "O" || /È/.test(text));
 }
 
+/** Whether nothing shows which of two captions is meant: "MODELEWH3" may name the model EWH3 or WH3. */
+function endsEitherWay(text, shorter, longer) {
+	const isRunTogether = !breaksAt(text, shorter.end) && !breaksAt(text, longer.end);
+	return isRunTogether && /^(?:E|N0|NR|ID)$/.test(text.slice(shorter.end, longer.end));
+}
+
 function exactCaptionAt(text, letters, first, followsCaption) {
 	const start = letters[first].index;
 	let best = null;
@@ -105,7 +112,9 @@ function exactCaptionAt(text, letters, first, followsCaption) {
 		const end = letter.index + 1;
 		if (!entry || !standsAsCaption(text, start, end, entry, followsCaption)) continue;
 		const match = { role: entry.role, strength: entry.strength, start, end };
+		const isUnclear = best && endsEitherWay(text, best, match);
 		if (!best || !takesFromValue(text, best, match, followsCaption)) best = match;
+		if (isUnclear) best.strength *= UNCLEAR_END;
 	}
 	return best;
 }

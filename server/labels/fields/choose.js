@@ -1,6 +1,6 @@
 import { barcodeFor, findInBarcodes } from "./barcodes.js";
 import { findCaptioned } from "./captioned.js";
-import { joinWords, splitColumns } from "./columns.js";
+import { joinStackedCaptions, joinWords, splitColumns } from "./columns.js";
 import { findPieces } from "./pieces.js";
 import { foldLookalikes, squash } from "./text.js";
 import { findUncaptioned } from "./uncaptioned.js";
@@ -30,7 +30,7 @@ function rank(candidates, barcodes) {
  * `hasCaptions` says that either is captioned, with a value or not. `maker` is the maker found on the plate, if any.
  */
 export function chooseFields({ lines, barcodes }, maker) {
-	const pieces = splitColumns(findPieces(joinWords(lines)));
+	const pieces = splitColumns(joinStackedCaptions(findPieces(joinWords(lines))));
 	const { candidates, claimed } = findCaptioned(pieces, barcodes);
 	const free = pieces.filter((piece) => !piece.role && !claimed.has(piece));
 	const all = [...candidates, ...findUncaptioned(free, { barcodes, maker }), ...findInBarcodes(barcodes, pieces)];

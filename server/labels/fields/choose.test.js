@@ -54,6 +54,13 @@ describe("positions", () => {
 			"KM-515MAH",
 			"F01234567K",
 		],
+		[
+			"captions set on two lines",
+			["Model             Serial", "No.  SWT921WN     No.  1104027719"],
+			"SWT921WN",
+			"1104027719",
+		],
+		["after a barcode's data identifier", ["MODEL (1P)YCJD36S41", "SERIAL (S)W1H2098765"], "YCJD36S41", "W1H2098765"],
 		["only in a barcode", ["MODEL AB-200", "S/N  [[99120345]]"], "AB-200", "99120345"],
 	]);
 });
@@ -161,6 +168,7 @@ describe("decoys", () => {
 		["a state that reads like M/N", ["Plymouth, MN 55441"], null, null],
 		["flue types and a gas category", ["Type C13, C33, C53", "Cat. II2H3P"], null, null],
 		["captions a letter or two from SERIAL NO. and MOD. NO.", ["SEAL NO. 186862LF", "MOLD NO. 7741"], null, null],
+		["small print under a blank serial", ["MODEL  AB-100", "SERIAL", "CSA LR67745"], "AB-100", null],
 		["a service factor", ["SER. FACT. 1.15", "SER.F 1.25"], null, null],
 		[
 			"addresses, files and standards",

@@ -1,4 +1,4 @@
-import { bottom, middleX, middleY, right } from "./layout.js";
+import { besideFit, bottom, middleX, middleY, right, stackedFit } from "./layout.js";
 import { slice } from "./pieces.js";
 import { hasDigit } from "./text.js";
 
@@ -32,6 +32,17 @@ export function joinWords(lines) {
 		};
 	}
 	return joined.sort((a, b) => a.y - b.y);
+}
+
+/** A caption may be set on two lines. A "No." under a caption with no value on its own row means the same as that. */
+export function joinStackedCaptions(pieces) {
+	const values = pieces.filter(({ role, text }) => !role && hasDigit(text));
+	const unanswered = pieces.filter(({ role, box }) => role && values.every((value) => besideFit(box, value.box) < 0.8));
+	for (const piece of pieces.filter(({ role, text }) => role && /^N[OR°º]$/i.test(text))) {
+		const isJustAbove = ({ box }) => stackedFit(box, piece.box) > 0.8 && piece.box.y - bottom(box) < box.height;
+		piece.role = unanswered.find(isJustAbove)?.role ?? piece.role;
+	}
+	return pieces;
 }
 
 function splitUnder(piece, captions) {

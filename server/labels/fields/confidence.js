@@ -35,8 +35,10 @@ const WHEN_SUSPECT = 0.6;
 /** The chance that a field is right: that the right text was chosen, and that it was then read right. */
 export function fieldConfidence([chosen, ...others], reading) {
 	// "RF28HMEDBSR/AA" beside "RF28HMEDBSR" is the same model with its variant, and no rival.
-	const isVariant = ({ value }) =>
-		value.text.startsWith(chosen.value.text) && /^[/.-]/.test(value.text.slice(chosen.value.text.length));
+	const isVariant = ({ value }) => {
+		const [short, long] = [value.text, chosen.value.text].sort((a, b) => a.length - b.length);
+		return long.startsWith(short) && /^[/.-]/.test(long.slice(short.length));
+	};
 	const runnerUp = others.find((other) => !isVariant(other));
 	const choice = along(BY_SCORE, chosen.score) * along(BY_MARGIN, chosen.score - (runnerUp?.score ?? 0));
 	if (reading.byBarcode) return choice;

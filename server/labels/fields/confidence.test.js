@@ -32,4 +32,5 @@ test.each([
 test("a close rival makes a doubt, unless it is the same model with its variant", () => {
 	expect(confidenceOf(PERFECT, candidate("CD34", 0.97))).toBeLessThan(SURE);
 	expect(confidenceOf(PERFECT, candidate("AB12/AA", 0.97))).toBeGreaterThanOrEqual(SURE);
+	expect(fieldConfidence([candidate("AB12/AA", 1), candidate("AB12", 0.97)], PERFECT)).toBeGreaterThanOrEqual(SURE);
 });

@@ -15,13 +15,13 @@ const DECOYS = [
 	PLAIN_RATING,
 	DATE,
 	/^(?:ANSI?|CSA|CAN\/|UL|IEC|ISO|DIN|EN|BS|NSF|ASME|ASHRAE|AHRI|NFPA|NOM|VDE|CFR|ICES|NMB)[\s/-]*(?:STD|EN)?[\s.]*[A-Z]?\d/i,
-	/Z21\.|C22\.2|21CFR|^CE[\s-]?0\d{3}/i,
+	/Z21\.|C22\.2|21CFR|^CE[\s-]?0\d{3}|^\d{4}\/\d+\/E[UCG]|^(?:CSA|UL)\s?(?:FILE|E|SA|MH|LR)\s?\d{4}/i,
 	/^IP\s?[X\d]\d$/i,
 	/^F?\s?1\.\d\d?$/,
 	/^(?:R|HFC|HCFC)-?(?:12|22|32|134A|290|4[01]\d[A-C]|454B|600A)(?:$|\s)/i,
 	/^(?:[\dA-F]{2}[:-]){5}[\dA-F]{2}$/i,
-	/^(?:\d{1,3}\.){3}\d{1,3}$/,
-	/^(?:1[\s.-])?\(?\d{3}\)?[\s.-]\d{3}[.-]\d{4}$/,
+	/^(?:10|172|192)(?:\.\d{1,3}){3}$/,
+	/^(?:1[\s.-])?\(?\d{3}[)\s.-]+\d{3}[.-]\d{4}$/,
 	/www\.|https?:|\.com\b|@/i,
 	/\d\s?[x×]\s?\d+\s?[x×]\s?\d/i,
 ];
@@ -56,6 +56,9 @@ function continues(field, taken, word, rest) {
 /** A word that touches the end of a code, where OCR dropped the space. */
 const TOUCHING_WORD = /(?<=[A-Z\d-]{5}\d[A-Z]{0,3})[A-Z][a-z]{3}.*/;
 
+/** "(S)" before a serial and "(1P)" before a product's number say what the barcode beside them holds. */
+const DATA_IDENTIFIER = /^(?:S|1?P)\)\s?(?=\w)/;
+
 /** The part of a piece that is a value of `field`: its first words, up to a rating, a date or prose. */
 export function valueIn(piece, field) {
 	let end = 0;
@@ -67,7 +70,8 @@ export function valueIn(piece, field) {
 		.slice(0, end)
 		.replace(TOUCHING_WORD, "")
 		.replace(/[^\p{L}\d+)]+$/u, "");
-	return slice(piece.line, piece.start, piece.start + length);
+	const skipped = piece.text.slice(0, length).match(DATA_IDENTIFIER)?.[0].length ?? 0;
+	return slice(piece.line, piece.start + skipped, piece.start + length);
 }
 
 const PROSE = /^(?:and|are|has|was|for|the|with|when|shown|numbers?|compl\w+|is|of|or)\b/i;
