@@ -8,7 +8,7 @@ const PLATES = { split: "tune", count: 40 };
 const READING_TIME_LIMIT = 900_000;
 
 // Counts, set a little short of what the reader gets, since inference differs slightly between processors.
-const FLOORS = { fields: 107, sureRight: 96, specs: 204, nonLabels: 2 };
+const FLOORS = { fields: 108, sureRight: 96, specs: 206, nonLabels: 2 };
 const CEILINGS = { sureWrong: 1, specsWrong: 3 };
 
 let result;

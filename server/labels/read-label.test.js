@@ -49,7 +49,8 @@ describe("a character that could be a letter or a figure", () => {
 });
 
 test.each([
-	["a 0 beside a letter", "H0234567", { confidence: 0.93 }, false],
+	["a 0 that may be a Q", "H0234567", { confidence: 0.93, rival: "Q" }, false],
+	["a 0 with a trace of O", "H0234567", { confidence: 0.93, rival: "O" }, true],
 	["a plain figure", "H4234567", { confidence: 0.93 }, true],
 	["a letter's case alone", "HS234567", { confidence: 0.7, rival: "s", rivalConfidence: 0.29 }, true],
 ])("hesitation over %s in %s", async (_, serial, hesitation, isSure) => {
@@ -80,6 +81,16 @@ test("two serials with equal claims make a doubt", async () => {
 	expect(reply.doubts.serial.alternatives).toEqual(["K7654321"]);
 });
 
+test("a caption that may end before or after the value's first letter makes a doubt", async () => {
+	expect((await read(drawnPlate("MODELEWH3-6002D"))).doubts).toHaveProperty("model");
+	expect((await read(drawnPlate("MODELWH3-6002D"))).doubts).toEqual({});
+});
+
+test("a unit under its figure does not make the other captions take the values above them", async () => {
+	const reply = await read(drawnPlate("EL458858", "MODEL", "VC4GD-61D3", "", "", "24.9", "AMPS"));
+	expect(reply.model).toBe("VC4GD-61D3");
+});
+
 test("a value with no caption is never sure", async () => {
 	const reply = await read(drawnPlate("Hoshizaki", "KM-515MAH", "115V 60Hz"));
 	expect(reply.model).toBe("KM-515MAH");
@@ -94,7 +105,8 @@ test.each([
 	["blur", { sharpness: 0.01 }],
 ])("text that is no label is refused with the hint %s", async (hint, quality) => {
 	const page = drawnPlate("FIRE DOOR", "Keep shut", "Room 214");
-	await expect(read({ ...page, quality: { ...page.quality, ...quality } })).rejects.toMatchObject({
+	const measureQuality = () => ({ ...page.measureQuality(), ...quality });
+	await expect(read({ ...page, measureQuality })).rejects.toMatchObject({
 		code: "unreadable_label",
 		details: { hint },
 	});

@@ -34,7 +34,7 @@ export function drawnPlate(...rows) {
 		barcodes: boxes
 			.filter(isBarcode)
 			.map(({ text, x, y, width, height }) => ({ text: text.slice(2, -2), format: "Code128", x, y, width, height })),
-		quality: { textHeight: LINE_HEIGHT, sharpness: 1, brightness: 0.6, glare: 0 },
+		measureQuality: () => ({ textHeight: LINE_HEIGHT, sharpness: 1, brightness: 0.6, glare: 0 }),
 		async reread(box) {
 			const line = lines.findLast(({ x, y }) => y === box.y && x <= box.x);
 			const isInside = (_, index) => line.chars[index].x > box.x && line.chars[index].x < box.x + box.width;

@@ -17,7 +17,8 @@ export function isLabel({ candidates, maker, specs, barcodes }) {
 }
 
 /** What the user could do about a photo that gave no label. */
-export function hintFor({ lines, quality }) {
+export function hintFor({ lines, measureQuality }) {
+	const quality = measureQuality();
 	if (quality.brightness < 0.18) return "dark";
 	if (quality.glare > 0.15) return "glare";
 	if (lines.length > 0 && quality.textHeight < 12) return "closer";

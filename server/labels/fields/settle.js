@@ -40,12 +40,18 @@ const weakestIn = (reading) =>
 		...reading.chars.map((_, index) => (isSignificant(reading.text[index]) ? certaintyAt(reading, index) : 1)),
 	);
 
-/** Characters that every read can mistake alike (Q and 0, or O and a 0 by a letter), so a little hesitation counts. */
+/**
+ * Every read can mistake a Q and a 0 alike, so there a little hesitation counts. A trace of O does not: the recogniser
+ * sees one in most 0s that stand by a letter.
+ */
 const EASILY_MISTAKEN = /Q|(?<=[A-Z])0|0(?=[A-Z])/g;
 const UNMISTAKEN = 0.95;
 
 const hesitates = (reading) =>
-	[...reading.text.matchAll(EASILY_MISTAKEN)].some(({ index }) => certaintyAt(reading, index) < UNMISTAKEN);
+	[...reading.text.matchAll(EASILY_MISTAKEN)].some(
+		({ 0: character, index }) =>
+			certaintyAt(reading, index) < UNMISTAKEN && reading.chars[index].rival !== TWINS[character],
+	);
 
 /** The places of an O, I or l among figures, where the same print is more often a 0 or a 1. */
 const suspectPlaces = (text) =>

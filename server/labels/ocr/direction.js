@@ -9,6 +9,8 @@ const SAMPLE_LENGTH = 5;
 /** The vote ends when one way leads by this many clear characters. Figures alone can read well upside down. */
 const CLEAR_LEAD = 8;
 
+const GLANCE = { height: 32, across: -0.06 };
+
 const elongation = (patch) => patch.width / patch.height;
 
 /** The direction that most lines run in, give or take a half turn. Long lines know their own angle best. */
@@ -36,7 +38,7 @@ export async function readingDirection(models, photo, lines, axis) {
 	for (const line of samples) {
 		const piece = pieceOf(line, 0, Math.min(line.width, SAMPLE_LENGTH * line.height));
 		const [forward, backward] = await Promise.all(
-			[piece, turn(piece, 2)].map((way) => recognise(models, photo, way, 0.8)),
+			[piece, turn(piece, 2)].map((way) => recognise(models, photo, way, GLANCE)),
 		);
 		lead += legibility(forward) - legibility(backward);
 		if (Math.abs(lead) > CLEAR_LEAD) break;

@@ -26,6 +26,6 @@ async function readPage(models, bytes) {
 		angle: view.angle,
 		readings,
 		barcodes,
-		quality: measureQuality(photo, view, lines),
+		measureQuality: () => measureQuality(photo, view, lines),
 	});
 }

@@ -6,8 +6,11 @@ const MOST_LINES = 200;
 /** A patch this many times taller than wide may be text on its side, or one narrow character. */
 const TALL = 1.8;
 const CONFIDENCE = { noise: 0.45, clear: 0.92 };
-/** Small or narrow print loses letters when it has too few of the recogniser's steps, so it is read again this much wider. */
-const WIDER = 1.5;
+/** Small or narrow print loses letters when it has too few of the recogniser's steps, so it is read again wider. */
+const WIDER = { height: 32, stretch: 2, across: -0.06 };
+/** Lines this many times longer than high are mostly sentences, and are read at two thirds of the height and time. */
+const LONG = 12;
+const SKIM = { height: 32, stretch: 1.5 };
 
 /** Reads each line that was found, as `{ patch, text, confidence, chars }`. `angle` is the main reading direction. */
 export async function readLines(models, photo, lines, angle) {
@@ -19,17 +22,17 @@ export async function readLines(models, photo, lines, angle) {
 }
 
 async function readLine(models, photo, level) {
-	const read = async (patch, stretch) => ({ patch, ...(await recognise(models, photo, patch, stretch)) });
-	const upright = await read(level);
+	const read = async (patch, way) => ({ patch, ...(await recognise(models, photo, patch, way)) });
+	const upright = await read(level, level.width > LONG * level.height ? SKIM : {});
 	const isClear = upright.confidence > CONFIDENCE.clear;
 
 	if (level.height > TALL * level.width) {
 		const sideways = clearer(...(await Promise.all([read(turn(level, 1)), read(turn(level, -1))])));
 		return isClear && sideways.text.length < 2 ? upright : sideways;
 	}
-	// Codes are left as they are: the ones that matter are read again when the fields are chosen.
-	const isWords = /[a-z]{3}/i.test(upright.text) && !/\d{3}/.test(upright.text);
-	return isWords && !isClear ? clearer(upright, await read(level, WIDER)) : upright;
+	// Bare figures are left as they are: the ones that matter are read again when the fields are chosen.
+	const hasWords = /[a-z]{2}/i.test(upright.text);
+	return hasWords && !isClear ? clearer(upright, await read(level, WIDER)) : upright;
 }
 
 const clearer = (a, b) => (legibility(b) > legibility(a) ? b : a);

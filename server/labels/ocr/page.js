@@ -1,11 +1,13 @@
 import sharp from "sharp";
-import { align, contains, cornersOf, enclose, grow, pieceOf, pointIn, rotate } from "./geometry.js";
+import { middleX, middleY } from "../fields/layout.js";
+import { Frame } from "./frame.js";
+import { align, enclose, grow, pieceOf, pointIn } from "./geometry.js";
 import { recognise } from "./recognise.js";
 
-/** Each second reading frames the text differently: margins in line heights, and how far the line is stretched. */
+/** Each second reading frames and sizes the text differently, so that they seldom make the same mistake. */
 const REREADS = [
-	{ along: 0.15, across: 0.12, stretch: 1.25 },
-	{ along: 0.05, across: -0.06, stretch: 1 },
+	{ along: 0.15, across: 0.12 },
+	{ along: 0.05, across: -0.06, height: 32, stretch: 1.5 },
 ];
 const CROP = { width: 640, height: 96 };
 
@@ -14,34 +16,36 @@ export class Page {
 	#models;
 	#photo;
 	#frame;
-	#patches;
+	#placed;
 
-	constructor({ models, photo, angle, readings, barcodes, quality }) {
+	constructor({ models, photo, angle, readings, barcodes, measureQuality }) {
 		this.#models = models;
 		this.#photo = photo;
-		this.#frame = enclose(cornersOf(photo.whole), angle);
-		this.#patches = readings.map(({ patch }) => patch);
-		this.lines = readings
-			.map(({ patch, ...reading }) => ({
+		this.#frame = new Frame(
+			photo.whole,
+			angle,
+			readings.map(({ patch }) => patch),
+		);
+		this.#placed = readings.map(({ patch, ...reading }) => ({
+			patch,
+			line: {
 				...this.#inFrame(reading, patch),
-				...this.#boxOf(patch),
+				...this.#frame.boxOf(patch),
 				sideways: Math.abs(Math.sin(patch.angle - angle)) > Math.SQRT1_2,
-			}))
-			.sort((a, b) => a.y - b.y || a.x - b.x);
+			},
+		}));
+		this.lines = this.#placed.map(({ line }) => line).sort((a, b) => a.y - b.y || a.x - b.x);
 		this.barcodes = barcodes.map(({ corners, ...barcode }) => ({
 			...barcode,
-			...this.#boxOf(enclose(corners, angle)),
+			...this.#frame.boxOf(enclose(corners, angle)),
 		}));
-		this.quality = quality;
+		this.measureQuality = measureQuality;
 	}
 
 	/** Other readings of a box, from different crops. Where they all agree with the first, it is rarely wrong. */
 	async reread(box) {
 		const patch = this.#patchOf(box);
-		const readAgain = async ({ along, across, stretch }) => {
-			const crop = grow(patch, along * patch.height, across * patch.height);
-			return this.#inFrame(await recognise(this.#models, this.#photo, crop, stretch), crop);
-		};
+		const readAgain = async (way) => this.#inFrame(await recognise(this.#models, this.#photo, patch, way), patch);
 		return Promise.all(REREADS.map(readAgain));
 	}
 
@@ -59,40 +63,18 @@ export class Page {
 		return `data:image/jpeg;base64,${jpeg.toString("base64")}`;
 	}
 
-	#toFrame([x, y]) {
-		const { cx, cy, width, height, angle } = this.#frame;
-		const [along, across] = rotate(x - cx, y - cy, -angle);
-		return [along + width / 2, across + height / 2];
-	}
-
-	/** A line that leans in the frame keeps its own height, so that it doesn't seem to overlap its neighbours. */
-	#boxOf(patch) {
-		const [x, y] = this.#toFrame([patch.cx, patch.cy]);
-		const { width, height } = align(patch, this.#frame.angle);
-		return { x: x - width / 2, y: y - height / 2, width, height };
-	}
-
 	/** A box that lies on a line follows that line's own lean, curve and direction. */
-	#patchOf({ x, y, width, height }) {
-		const frame = this.#frame;
-		const [cx, cy] = pointIn(frame, x + (width - frame.width) / 2, y + (height - frame.height) / 2);
-		const level = { cx, cy, width: Math.max(width, 1), height: Math.max(height, 1), angle: frame.angle };
-		const [nearest] = this.#patches
-			.map((line) => ({
-				line,
-				leaning: align(line, frame.angle),
-				offset: rotate(cx - line.cx, cy - line.cy, -frame.angle),
-			}))
-			.filter(({ leaning }) => contains({ ...leaning, angle: frame.angle }, cx, cy))
+	#patchOf(box) {
+		const [nearest] = this.#placed
+			.map(({ patch, line }) => ({ patch, line, offset: [middleX(box) - middleX(line), middleY(box) - middleY(line)] }))
+			.filter(({ line, offset }) => Math.abs(offset[0]) <= line.width / 2 && Math.abs(offset[1]) <= line.height / 2)
 			.sort((a, b) => Math.abs(a.offset[1]) - Math.abs(b.offset[1]));
-		if (!nearest) return level;
+		if (!nearest) return this.#frame.patchOf(box);
 
-		const { line, leaning, offset } = nearest;
-		const [lineX, lineY] = pointIn(leaning, ...offset);
-		return align(
-			{ ...pieceOf(leaning, offset[0], level.width), cx: lineX, cy: lineY, height: level.height },
-			line.angle,
-		);
+		const { patch, offset } = nearest;
+		const leaning = align(patch, this.#frame.angle);
+		const [cx, cy] = pointIn(leaning, ...offset);
+		return align({ ...pieceOf(leaning, offset[0], box.width), cx, cy, height: box.height }, patch.angle);
 	}
 
 	#inFrame({ text, confidence, chars }, patch) {
@@ -100,7 +82,7 @@ export class Page {
 			text,
 			confidence,
 			chars: chars.map(({ along, confidence, rival, rivalConfidence }) => ({
-				x: this.#toFrame(pointIn(patch, along, 0))[0],
+				x: this.#frame.xOf(pointIn(patch, along, 0)),
 				confidence,
 				rival,
 				rivalConfidence,

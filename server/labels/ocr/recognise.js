@@ -1,19 +1,20 @@
 import { decode, withSpaces } from "./decode.js";
+import { grow } from "./geometry.js";
 
-const INPUT_HEIGHT = 48;
 /** The recogniser gives one step of output for this many pixels of input. */
 const STEP = 8;
 const INPUT_STEPS = { least: 4, most: 200 };
 
 /**
  * Reads one patch as a line of text. Each character's `along` is its distance from the patch's centre.
- * `stretch` under 1 squeezes the line, which is quicker and a little less accurate.
+ * The line is given margins (`along` and `across`, in its own heights), scaled to `height` pixels and widened by `stretch`.
  */
-export async function recognise(models, photo, patch, stretch = 1) {
-	const steps = Math.round((INPUT_HEIGHT * stretch * patch.width) / patch.height / STEP);
+export async function recognise(models, photo, line, { height = 48, stretch = 1, along = 0, across = 0 } = {}) {
+	const patch = grow(line, along * line.height, across * line.height);
+	const steps = Math.round((height * stretch * patch.width) / patch.height / STEP);
 	const width = STEP * Math.min(INPUT_STEPS.most, Math.max(INPUT_STEPS.least, steps));
-	const pixels = photo.pixels(patch, width, INPUT_HEIGHT);
-	const { data, dims } = await models.recogniser({ pixels, width, height: INPUT_HEIGHT });
+	const pixels = photo.pixels(patch, width, height);
+	const { data, dims } = await models.recogniser({ pixels, width, height });
 
 	const letters = decode(data, models.alphabet);
 	const chars = withSpaces(letters).map((char) => ({

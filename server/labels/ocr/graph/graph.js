@@ -74,11 +74,20 @@ export class Graph {
 				...node,
 				attribute: [
 					...attributes(floats, (f) => ({ type: AttributeType.FLOAT, f })),
-					...attributes(ints, (i) => ({ type: AttributeType.INT, i: BigInt(i) })),
+					...attributes(ints, (i) =>
+						Array.isArray(i)
+							? { type: AttributeType.INTS, ints: i.map(BigInt) }
+							: { type: AttributeType.INT, i: BigInt(i) },
+					),
 				],
 			}),
 		);
 		graph.node = graph.node.flatMap((node) => (node === oldNodes.at(-1) ? made : oldNodes.includes(node) ? [] : node));
+	}
+
+	/** Lets the model's input have any size along one axis. */
+	freeInputAxis(axis) {
+		this.#model.graph.input[0].type.value.value.shape.dim[axis].value = { case: "dimParam", value: `free_${axis}` };
 	}
 
 	/** The edited model's file. Recorded shapes are dropped, as edits outdate them and the runtime works them out. */
