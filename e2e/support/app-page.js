@@ -2,6 +2,22 @@ import { PASSWORD } from "../../server/testing/client.js";
 
 /** The app as a user works it: controls are found by their role and name. */
 export function appPage(page, allowError) {
+	/** Lets such calls reach the server and loses their replies: `most` of them, or until the returned function is called. */
+	async function loseReplies(method, path, most = Infinity) {
+		allowError(/ERR_CONNECTION_RESET/);
+		let left = most;
+		await page.route(
+			(url) => url.pathname === path,
+			async (route) => {
+				if (left === 0 || route.request().method() !== method) return route.fallback();
+				left -= 1;
+				await route.fetch();
+				await route.abort("connectionreset");
+			},
+		);
+		return () => (left = 0);
+	}
+
 	const byRole = (role) => (name) => page.getByRole(role, { name, exact: true }).filter({ visible: true });
 	const app = {
 		page,
@@ -44,34 +60,8 @@ export function appPage(page, allowError) {
 		},
 
 		/** Lets the next such call reach the server, and loses its reply. */
-		async loseNextReply(method, path) {
-			allowError(/ERR_CONNECTION_RESET/);
-			let lost = false;
-			await page.route(
-				(url) => url.pathname === path,
-				async (route) => {
-					if (lost || route.request().method() !== method) return route.fallback();
-					lost = true;
-					await route.fetch();
-					await route.abort("connectionreset");
-				},
-			);
-		},
-
-		/** Lets every such call reach the server and loses its reply, until the returned function is called. */
-		async loseReplies(method, path) {
-			allowError(/ERR_CONNECTION_RESET/);
-			let losing = true;
-			await page.route(
-				(url) => url.pathname === path,
-				async (route) => {
-					if (!losing || route.request().method() !== method) return route.fallback();
-					await route.fetch();
-					await route.abort("connectionreset");
-				},
-			);
-			return () => (losing = false);
-		},
+		loseNextReply: (method, path) => loseReplies(method, path, 1),
+		loseReplies,
 
 		/** Holds calls to a path until the returned function is called. */
 		async holdCalls(path) {

@@ -1,4 +1,4 @@
-import { align, leanBetween, pieceOf, quantile, turn } from "./geometry.js";
+import { align, elongation, leanBetween, pieceOf, quantile, turn } from "./geometry.js";
 import { legibility, recognise } from "./recognise.js";
 
 /** Lines within this many radians of each other run the same way. */
@@ -10,8 +10,6 @@ const SAMPLE_LENGTH = 5;
 const CLEAR_LEAD = 8;
 
 const GLANCE = { height: 32, across: -0.06 };
-
-const elongation = (patch) => patch.width / patch.height;
 
 /** The direction that most lines run in, give or take a half turn. Long lines know their own angle best. */
 export function mainAxis(lines) {

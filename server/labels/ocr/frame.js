@@ -1,4 +1,4 @@
-import { align, cornersOf, enclose, leanBetween, pieceOf, pointIn, rotate } from "./geometry.js";
+import { align, cornersOf, elongation, enclose, leanBetween, pieceOf, pointIn, rotate } from "./geometry.js";
 
 /** A line tells its own lean once it is this many times longer than high, and better up to the `most`. */
 const ELONGATION = { least: 2.5, most: 12 };
@@ -71,12 +71,12 @@ const dot = (a, b) => a.reduce((sum, value, i) => sum + value * b[i], 0);
 
 /** What a line says of the rows' slope: at its centre, or towards each end if it is curved. */
 function leansOf(line, angle) {
-	const elongation = line.width / line.height;
-	if (elongation < ELONGATION.least) return [];
+	if (elongation(line) < ELONGATION.least) return [];
+	const weight = Math.min(elongation(line), ELONGATION.most) ** 2;
 	const places = line.curve ? [-0.3, 0.3] : [0];
 	return places.map((share) => {
 		const { cx, cy, angle: own } = pieceOf(line, share * line.width, line.width);
-		return { cx, cy, slope: Math.tan(leanBetween(own, angle)), weight: Math.min(elongation, ELONGATION.most) ** 2 };
+		return { cx, cy, slope: Math.tan(leanBetween(own, angle)), weight };
 	});
 }
 

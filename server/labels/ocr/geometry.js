@@ -23,6 +23,8 @@ export function pointIn(patch, along, across) {
 	return [patch.cx + x, patch.cy + y];
 }
 
+export const elongation = (patch) => patch.width / patch.height;
+
 export function cornersOf(patch) {
 	return [-0.5, 0.5].flatMap((u) => [-0.5, 0.5].map((v) => pointIn(patch, u * patch.width, v * patch.height)));
 }

@@ -1,4 +1,4 @@
-import { align, turn } from "./geometry.js";
+import { align, elongation, turn } from "./geometry.js";
 import { legibility, recognise } from "./recognise.js";
 
 /** Bounds the time that a page of print can take. The tallest lines are kept. */
@@ -16,7 +16,7 @@ const SKIM = { height: 32, stretch: 1.5 };
 export async function readLines(models, photo, lines, angle) {
 	const kept = lines.toSorted((a, b) => b.height - a.height).slice(0, MOST_LINES);
 	// The longest go first, so that the threads finish together.
-	kept.sort((a, b) => b.width / b.height - a.width / a.height);
+	kept.sort((a, b) => elongation(b) - elongation(a));
 	const readings = await Promise.all(kept.map((line) => readLine(models, photo, align(line, angle))));
 	return readings.filter(({ confidence }) => confidence > CONFIDENCE.noise);
 }
